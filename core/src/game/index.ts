@@ -1,0 +1,5 @@
+export * from './access';
+export * from './board';
+export * from './replay';
+export * from './summary';
+export * from './types';

@@ -1,0 +1,60 @@
+import type { WinDirection } from '../model/fields';
+import type { Board, BoardRow, Sound } from '../model/game';
+import type { GameType } from '../model/gameType';
+import type { Move } from './moves';
+
+export interface TableColumn {
+  id: string;
+  /** What to call it: its player, its team or "Column 3". */
+  name: string;
+  isNamed: boolean;
+  sittingOut: boolean;
+  startingScore: number | null;
+}
+
+/** The game as it stood at a move, or stands now. Columns are in stored order. */
+export interface Table {
+  type: GameType;
+  winDirection: WinDirection;
+  columns: readonly TableColumn[];
+  isFinished: boolean;
+}
+
+export interface Standing {
+  /** What the game is judged on. */
+  total: number;
+  /** Lower places first. Give it to every column, or to none to place by total. */
+  rank?: number;
+  hasScored: boolean;
+  /** Keeps the column unplaced until the keeper says otherwise. */
+  missedPlay?: boolean;
+  /** A few words beside the name on the live page: "Banked", "To throw". */
+  note?: string;
+}
+
+export interface Outcome<Detail> {
+  /** One for each of the table's columns, in its order. */
+  standings: Standing[];
+  /** The rules have a result, so the board offers Finish. */
+  over: boolean;
+  /** Where play has got to: "Round 5 of 11". The headline adds who leads. */
+  progress: string;
+  /** Set when `progress` already tells the score. */
+  tellsLead?: boolean;
+  rows: BoardRow[];
+  figure?: Board['figure'];
+  dealerId?: string;
+  /** What this game's own board draws. */
+  detail: Detail;
+}
+
+/**
+ * A game's rules: a fold over its moves. `apply` changes the state in place, so that a move costs the
+ * same in a long game; `outcome` must therefore hand out nothing that a later `apply` changes.
+ */
+export interface Rules<State, Detail> {
+  start(type: GameType): State;
+  /** An illegal move has no effect. */
+  apply(state: State, move: Move, table: Table): Sound | void;
+  outcome(state: State, table: Table): Outcome<Detail>;
+}

@@ -1,0 +1,2 @@
+export * from './playerStats';
+export * from './results';

@@ -1,0 +1,85 @@
+import { byPlace } from '../game/placings';
+import type { Roster } from '../group/roster';
+import { colorAt } from '../model/colors';
+import type { GameSummary, Placing } from '../model/game';
+import type { Player } from '../model/group';
+import { nameKey } from '../model/names';
+
+/** Someone who gets results. One account is one person in every group. */
+export interface Person {
+  key: string;
+  /** Their roster id, or the key for a typed name that the roster lacks. */
+  playerId: string;
+  userId: string | undefined;
+  name: string;
+  color: string;
+}
+
+export interface ResultLine {
+  columnId: string;
+  /** Today's name of its player, or the team's. */
+  name: string;
+  color: string;
+  people: Person[];
+  total: number;
+  place: number | null;
+}
+
+/** A game with its columns resolved to people, best first. */
+export interface GameResult {
+  summary: GameSummary;
+  lines: ResultLine[];
+}
+
+/** The roster of a game's group, or of the reader's shelf for null. */
+export type RosterOf = (groupId: string | null) => Roster | undefined;
+
+export function personOf({ id, linkedUserId, groupId, name, color }: Player): Person {
+  const key = linkedUserId ? `user:${linkedUserId}` : `player:${groupId}:${id}`;
+  return { key, playerId: id, userId: linkedUserId, name, color };
+}
+
+function peopleIn(placing: Placing, index: number, roster: Roster | undefined): Person[] {
+  const people = roster?.playersIn(placing).map(personOf) ?? [];
+  if (people.length > 0 || !placing.label) return people;
+  const key = `name:${nameKey(placing.label)}`;
+  return [{ key, playerId: key, userId: undefined, name: placing.label, color: colorAt(index) }];
+}
+
+export function resultOf(summary: GameSummary, roster: Roster | undefined): GameResult {
+  const lines = summary.placings.map((placing, index): ResultLine => {
+    const { columnId, label, total, place, partnerIds } = placing;
+    const people = peopleIn(placing, index, roster);
+    const keepsLabel = partnerIds !== undefined || summary.category === 'sideline';
+    const name = (keepsLabel && label) || people[0]?.name || `Column ${index + 1}`;
+    return { columnId, name, color: people[0]?.color ?? colorAt(index), people, total, place };
+  });
+  return { summary, lines: byPlace(lines) };
+}
+
+/** Only a finished game has a Result. */
+export function finishedResults(summaries: readonly GameSummary[], rosterOf: RosterOf): GameResult[] {
+  return summaries
+    .filter((summary) => summary.status === 'finished')
+    .map((summary) => resultOf(summary, rosterOf(summary.groupId)));
+}
+
+/** A user's own games: those on their shelf, and the group games that they played in. */
+export function ownResults(results: readonly GameResult[], userId: string): GameResult[] {
+  return results.filter(
+    ({ summary, lines }) =>
+      summary.groupId === null ||
+      lines.some(({ people }) => people.some((person) => person.userId === userId)),
+  );
+}
+
+/** Each placed person once, at their best place: two players merged into one may have shared a game. */
+export function placedPeople({ lines }: GameResult): { person: Person; line: ResultLine; place: number }[] {
+  const seen = new Set<string>();
+  return lines.flatMap((line) => {
+    const { place } = line;
+    if (place === null) return [];
+    const newcomers = line.people.filter(({ key }) => !seen.has(key) && seen.add(key));
+    return newcomers.map((person) => ({ person, line, place }));
+  });
+}
