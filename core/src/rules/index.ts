@@ -4,6 +4,7 @@ import type { Rules } from './types';
 export * from './catalogue';
 export * from './moves';
 export * from './scorecard';
+export * from './setup';
 export * from './types';
 
 const RULES = {
