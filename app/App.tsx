@@ -1,0 +1,56 @@
+import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { colors, fonts } from '@/constants/theme';
+import { optional } from '@/services/optional';
+
+import { documentTitle, linking } from './navigation/linking';
+import { RootStack } from './navigation/RootStack';
+
+optional(SplashScreen.preventAutoHideAsync());
+
+const FONTS = { [fonts.score]: SpaceMono_700Bold, ...Ionicons.font };
+
+const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: colors.action, background: colors.night, card: colors.night },
+};
+
+export function App(): ReactElement | null {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [queryClient] = useState(() => new QueryClient());
+  if (!fontsLoaded && !fontError) return null;
+  return (
+    <GestureHandlerRootView style={styles.root} onLayout={() => SplashScreen.hide()}>
+      <SafeAreaProvider>
+        <StatusBar style="light" />
+        <ErrorBoundary>
+          <QueryClientProvider client={queryClient}>
+            <NavigationContainer theme={NAVIGATION_THEME} linking={linking} documentTitle={documentTitle}>
+              <BottomSheetModalProvider>
+                <RootStack />
+              </BottomSheetModalProvider>
+            </NavigationContainer>
+          </QueryClientProvider>
+        </ErrorBoundary>
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.night },
+});

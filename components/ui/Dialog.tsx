@@ -1,0 +1,118 @@
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  type ModalProps,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radius, size, space } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { afterDialogCloses, noteDialogClosed } from './dialogTurn';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { ToastHost } from './ToastHost';
+
+interface Props {
+  /** Leave it out to show the dialog for as long as it is mounted. */
+  visible?: boolean;
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Buttons that stay in view below the scrolling content. */
+  actions?: ReactNode;
+  /** Set while the dialog holds typed text, so that a stray tap outside does not lose it. */
+  dirty?: boolean;
+}
+
+const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
+
+export function Dialog({
+  visible = true,
+  title,
+  onClose,
+  children,
+  actions,
+  dirty,
+}: Props): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  const [hasTurn, setHasTurn] = useState(false);
+
+  useLayoutEffect(() => {
+    if (!visible) return undefined;
+    const cancel = afterDialogCloses(() => setHasTurn(true));
+    return () => {
+      cancel();
+      noteDialogClosed();
+      setHasTurn(false);
+    };
+  }, [visible]);
+
+  if (!visible || !hasTurn) return null;
+  const margins = { marginTop: insets.top + space.md, marginBottom: insets.bottom + space.md };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={dirty ? undefined : onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View onAccessibilityEscape={onClose} style={[styles.panel, margins]}>
+          <Row style={styles.top}>
+            <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {!!actions && (
+            <Row wrap style={styles.actions}>
+              {actions}
+            </Row>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.scrim,
+  },
+  panel: {
+    width: '100%',
+    maxWidth: size.dialogWidth,
+    flexShrink: 1,
+    borderRadius: radius.dialog,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.dialog,
+  },
+  top: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.xs },
+  title: { flex: 1, paddingVertical: space.sm },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  actions: { padding: space.lg, paddingTop: 0 },
+});

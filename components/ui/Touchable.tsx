@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { opacity } from '@/constants/theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button that dims while pressed or disabled. */
+export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacity.pressed },
+  disabled: { opacity: opacity.disabled },
+});

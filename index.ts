@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/app/App';
+import { keepAppForOffline } from '@/services/offlineReload';
+
+registerRootComponent(App);
+keepAppForOffline();

@@ -1,0 +1,2 @@
+/** An installed app carries its own code, so there is nothing to keep. */
+export function keepAppForOffline(): void {}
