@@ -65,13 +65,6 @@ export function Dialog({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={dirty ? undefined : onClose}
-          style={StyleSheet.absoluteFill}
-        />
         <View onAccessibilityEscape={onClose} style={[styles.panel, margins]}>
           <Row style={styles.top}>
             <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
@@ -88,6 +81,14 @@ export function Dialog({
             </Row>
           )}
         </View>
+        {/* After the panel, since a browser puts the focus on the first thing in a dialog. */}
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={dirty ? undefined : onClose}
+          style={StyleSheet.absoluteFill}
+        />
       </KeyboardAvoidingView>
       <ToastHost />
     </Modal>
@@ -106,6 +107,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: size.dialogWidth,
     flexShrink: 1,
+    zIndex: 1,
     borderRadius: radius.dialog,
     borderWidth: 1,
     borderColor: colors.line,
