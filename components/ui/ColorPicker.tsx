@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, size, space } from '@/constants/theme';
-import { colorName } from '@/utils/colorName';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -21,16 +20,16 @@ export function ColorPicker({ label, value, onChange }: Props): ReactElement {
     <View style={styles.picker}>
       <AppText variant="label">{label}</AppText>
       <Row wrap role="radiogroup" aria-label={label}>
-        {PLAYER_COLORS.map((color) => {
-          const chosen = color.toLowerCase() === value?.toLowerCase();
+        {PLAYER_COLORS.map(({ name, hex }) => {
+          const chosen = hex.toLowerCase() === value?.toLowerCase();
           return (
             <Touchable
-              key={color}
+              key={hex}
               role="radio"
               aria-checked={chosen}
-              aria-label={colorName(color)}
-              onPress={() => onChange(color)}
-              style={[styles.swatch, { backgroundColor: color }, chosen && styles.chosen]}
+              aria-label={name}
+              onPress={() => onChange(hex)}
+              style={[styles.swatch, { backgroundColor: hex }, chosen && styles.chosen]}
             >
               {chosen && <Icon name="checkmark" color={colors.textOnLight} />}
             </Touchable>
