@@ -31,6 +31,7 @@ const SHARED_SOURCES = [
 const APP_SOURCES = [
   'index.ts',
   'app.json',
+  'app.config.js',
   'babel.config.js',
   'app',
   'components',
