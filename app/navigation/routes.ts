@@ -5,6 +5,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { accountRoutes } from '../account/routes';
 import { gameRoutes, homeTab } from '../game/routes';
 import { groupRoutes, groupsTab } from '../group/routes';
+import { liveRoutes } from '../live/routes';
 import { newGameTab, setupRoutes } from '../setup/routes';
 import { statsRoutes, statsTab } from '../stats/routes';
 import { toolboxRoutes, toolboxTab } from '../toolbox/routes';
@@ -14,6 +15,7 @@ export const stackRoutes: Routes<Omit<StackParams, 'Tabs'>> = {
   ...accountRoutes,
   ...gameRoutes,
   ...groupRoutes,
+  ...liveRoutes,
   ...setupRoutes,
   ...statsRoutes,
   ...toolboxRoutes,

@@ -5,6 +5,7 @@ import type { ComponentType } from 'react';
 import type { AccountParams } from '../account/routes';
 import type { GameParams } from '../game/routes';
 import type { GroupParams } from '../group/routes';
+import type { LiveParams } from '../live/routes';
 import type { SetupParams } from '../setup/routes';
 import type { StatsParams } from '../stats/routes';
 import type { ToolboxParams } from '../toolbox/routes';
@@ -20,6 +21,7 @@ export type TabParams = {
 export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams &
   GameParams &
   GroupParams &
+  LiveParams &
   SetupParams &
   StatsParams &
   ToolboxParams;
