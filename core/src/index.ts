@@ -5,4 +5,6 @@ export * from './live';
 export * from './model';
 export * from './rules';
 export * from './stats';
+export * from './store';
+export * from './sync';
 export * from './toolbox';

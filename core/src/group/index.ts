@@ -1,2 +1,4 @@
+export * from './gameTypes';
 export * from './replay';
 export * from './roster';
+export * from './seats';

@@ -1,0 +1,91 @@
+import type { Refusal } from '../model/refusal';
+import type { GameLog } from '../store/gameLog';
+import { releaseGame } from '../store/handover';
+import { isFinalRefusal, type SyncContext } from './context';
+import { exchange } from './exchange';
+
+async function waitForGroup({ library, lanes }: SyncContext, groupId: string | null): Promise<void> {
+  if (groupId !== null && library.groupLogs.get(groupId)?.state.uploaded !== true)
+    await lanes.finish(groupId);
+}
+
+async function sendDeletion({ library, call }: SyncContext, log: GameLog): Promise<void> {
+  try {
+    await call('deleteGame', { params: { id: log.id } });
+  } catch (error) {
+    if (!isFinalRefusal(error)) throw error;
+  }
+  await library.games.forget(log);
+}
+
+async function sendMove(context: SyncContext, log: GameLog): Promise<void> {
+  const { move, info } = log.state;
+  if (!move || !info) return;
+  await waitForGroup(context, move.groupId);
+  let moved = { ...info, ...move };
+  try {
+    await context.call('moveGame', { params: { id: log.id }, body: move });
+  } catch (error) {
+    if (!isFinalRefusal(error)) throw error;
+    context.library.notify(`A game could not be moved. ${error.message}`);
+    moved = info;
+  }
+  void log.record([{ state: { info: moved, move: log.state.move === move ? null : log.state.move } }]);
+}
+
+async function send(context: SyncContext, log: GameLog): Promise<void> {
+  const { call } = context;
+  const { info, uploaded } = log.state;
+  const params = { id: log.id };
+  if (info && !uploaded) {
+    await waitForGroup(context, info.groupId);
+    if (!log.state.info) return;
+    await call('createGame', { body: info });
+    void log.record([{ state: { uploaded: true } }]);
+  }
+  // A reply may arrive after the game has left this device, and must not bring it back.
+  const whileHeld = async <Reply>(reply: Promise<Reply>): Promise<Reply> => {
+    const page = await reply;
+    if (log.gone) throw new Error('The game has left this device.');
+    return page;
+  };
+  await exchange(log, {
+    push: (entries) => call('appendGameEntries', { params, body: { entries } }),
+    pull: (query) => whileHeld(call('readGameEntries', { params, query })),
+  });
+  await sendMove(context, log);
+}
+
+async function answerRefusal(context: SyncContext, log: GameLog, refusal: Refusal): Promise<void> {
+  const { library, lanes } = context;
+  const { info, uploaded } = log.state;
+  if (refusal.code === 'not_found' && uploaded && info?.createdBy === library.user.id) {
+    // The server was restored from before the game began.
+    void log.record([{ reset: true }, { state: { uploaded: false } }]);
+    return lanes.kick(log.id);
+  }
+  const isOutOfReach = refusal.code === 'forbidden' || refusal.code === 'deleted';
+  // The cause may be the group's: its lane keeps copies of this user's games, or sends it again.
+  if (info?.groupId && (isOutOfReach || refusal.code === 'not_found')) await lanes.finish(info.groupId);
+  if (log.gone) return;
+  const holdsUnsent = log.unsent.size > 0 || log.refused.size > 0;
+  if (!isOutOfReach || (refusal.code === 'deleted' && holdsUnsent)) return log.park(refusal.message);
+  if (await releaseGame(library, log, holdsUnsent)) {
+    library.notify('A game that you were scoring left its group. You keep a copy of it.');
+  }
+}
+
+/** One pass of a game's lane. */
+export async function syncGame(context: SyncContext, id: string): Promise<void> {
+  const log = await context.library.games.load(id);
+  if (log.gone) return;
+  if (log.state.deleted) return sendDeletion(context, log);
+  try {
+    await send(context, log);
+    log.park(undefined);
+  } catch (error) {
+    if (log.gone) return;
+    if (!isFinalRefusal(error)) throw error;
+    await answerRefusal(context, log, error);
+  }
+}

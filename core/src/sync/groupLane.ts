@@ -1,0 +1,100 @@
+import { isShelfId } from '../model/group';
+import type { Refusal } from '../model/refusal';
+import { counted } from '../model/wording';
+import type { GroupLog } from '../store/groupLog';
+import { releaseGroup } from '../store/handover';
+import { isFinalRefusal, type SyncContext } from './context';
+import { exchange } from './exchange';
+
+const RECENT_GAMES = 50;
+
+/** After a restore, each log held here is checked against the server's, and other summaries are read anew. */
+async function distrustGames({ library, lanes }: SyncContext, groupId: string | null): Promise<void> {
+  const { games } = library;
+  for (const id of games.idsIn(groupId)) {
+    const row = games.index.rows.get(id);
+    games.index.set(id, row && games.isHeld(id) ? { summary: row.summary } : undefined);
+    if (!games.isHeld(id)) continue;
+    await (await games.load(id)).record([]);
+    lanes.kick(id);
+  }
+}
+
+async function readChanges(context: SyncContext, id: string): Promise<void> {
+  const { library, call, lanes } = context;
+  const { games } = library;
+  const { index } = games;
+  const groupId = isShelfId(id) ? null : id;
+  if (groupId !== null && !index.cursors.has(id)) {
+    // Changes come oldest first, and a new member should not wait for years of them.
+    const recent = await call('listGames', { query: { groupId, limit: RECENT_GAMES } });
+    for (const summary of recent.games) if (!games.isHeld(summary.id)) index.set(summary.id, { summary });
+    index.publish();
+  }
+
+  for (let more = true; more;) {
+    const page = await call('readGameChanges', { params: { id }, query: index.cursors.get(id) ?? {} });
+    if (page.reset) await distrustGames(context, groupId);
+    for (const { gameId, summary } of page.changes) {
+      const wasHere = index.rows.get(gameId)?.summary.groupId === groupId;
+      if (summary) games.receiveSummary(summary);
+      else if (wasHere && !games.isHeld(gameId)) index.set(gameId, undefined);
+
+      // A held log is kept current, so that it reads true offline. Its own lane learns where it has gone.
+      const log = games.opened.get(gameId);
+      const isCurrent =
+        summary && log?.cursor.after === summary.head && log.info?.groupId === summary.groupId;
+      const isWanted = games.isHeld(gameId) || (log?.watchers ?? 0) > 0;
+      if (isWanted && (summary || wasHere) && (!isCurrent || log.owesServer)) {
+        await (await games.load(gameId)).record([]);
+        lanes.kick(gameId);
+      }
+    }
+    index.cursors.set(id, page.cursor);
+    await index.commit();
+    more = page.more;
+  }
+}
+
+async function answerRefusal(
+  { library, lanes }: SyncContext,
+  log: GroupLog,
+  refusal: Refusal,
+): Promise<void> {
+  const { info, uploaded } = log.state;
+  if (refusal.code === 'not_found' && uploaded && info?.ownerId === library.user.id) {
+    // The server was restored from before the group began.
+    void log.record([{ reset: true }, { state: { uploaded: false } }]);
+    return lanes.kick(log.id);
+  }
+  if (refusal.code !== 'forbidden' && refusal.code !== 'deleted') return log.park(refusal.message);
+  const kept = await releaseGroup(library, log);
+  const cause =
+    refusal.code === 'deleted' ? `${info?.name} was deleted.` : `You are no longer in ${info?.name}.`;
+  library.notify(kept > 0 ? `${cause} You keep ${counted(kept, 'game')} that you scored.` : cause);
+}
+
+/** One pass of a group's lane: its log, then its games' summaries. */
+export async function syncGroup(context: SyncContext, log: GroupLog): Promise<void> {
+  const { library, call, lanes } = context;
+  const { info, uploaded } = log.state;
+  if (!info) return;
+  const params = { id: log.id };
+  try {
+    if (!uploaded) {
+      const playerId = info.members.find((member) => member.userId === library.user.id)?.playerId;
+      await call('createGroup', { body: { id: log.id, name: info.name, playerId } });
+      void log.record([{ state: { uploaded: true } }]);
+      for (const id of library.games.idsIn(log.id)) if (library.games.isHeld(id)) lanes.kick(id);
+    }
+    await exchange(log, {
+      push: (entries) => call('appendGroupEntries', { params, body: { entries } }),
+      pull: (query) => call('readGroupEntries', { params, query }),
+    });
+    await readChanges(context, log.id);
+    log.park(undefined);
+  } catch (error) {
+    if (!isFinalRefusal(error)) throw error;
+    await answerRefusal(context, log, error);
+  }
+}
