@@ -2,11 +2,10 @@ import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -16,6 +15,7 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { colors, fonts } from '@/constants/theme';
 import { optional } from '@/services/optional';
 
+import { DeviceProvider } from './DeviceProvider';
 import { documentTitle, linking } from './navigation/linking';
 import { RootStack } from './navigation/RootStack';
 
@@ -30,20 +30,19 @@ const NAVIGATION_THEME: Theme = {
 
 export function App(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(FONTS);
-  const [queryClient] = useState(() => new QueryClient());
   if (!fontsLoaded && !fontError) return null;
   return (
     <GestureHandlerRootView style={styles.root} onLayout={() => SplashScreen.hide()}>
       <SafeAreaProvider>
         <StatusBar style="light" />
         <ErrorBoundary>
-          <QueryClientProvider client={queryClient}>
+          <DeviceProvider>
             <NavigationContainer theme={NAVIGATION_THEME} linking={linking} documentTitle={documentTitle}>
               <BottomSheetModalProvider>
                 <RootStack />
               </BottomSheetModalProvider>
             </NavigationContainer>
-          </QueryClientProvider>
+          </DeviceProvider>
         </ErrorBoundary>
         <ToastHost />
       </SafeAreaProvider>
