@@ -23,6 +23,7 @@ export function summarize(game: Game): GameSummary {
     name: game.name,
     category: info.gameType?.category ?? builtInTypeNamed(game.name)?.category ?? 'custom',
     ...(info.season && { season: info.season }),
+    ...(info.gameType?.options?.ownSide === 1 && { ownSide: 1 }),
     status: game.status,
     winDirection: game.winDirection,
     playedAt: info.playedAt,

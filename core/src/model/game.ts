@@ -40,6 +40,8 @@ export const gameSummarySchema = z.object({
   name: z.string(),
   category: categorySchema,
   season: z.string().optional(),
+  /** Which of `placings` is the keeper's own team; the first when absent. */
+  ownSide: countSchema.optional(),
   status: gameStatusSchema,
   winDirection: winDirectionSchema,
   playedAt: dateSchema,
