@@ -3,8 +3,11 @@ import { AppState } from 'react-native';
 
 import { optional } from './optional';
 
+let holds = 0;
+
 /** Keeps the display on until the returned function is called. */
-export function keepAwake(tag: string): () => void {
+export function keepAwake(): () => void {
+  const tag = `hold-${++holds}`;
   let held = activateKeepAwakeAsync(tag);
   optional(held);
   // A browser drops the lock whenever the page is hidden.

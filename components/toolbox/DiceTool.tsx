@@ -1,3 +1,4 @@
+import { throwDice } from '@game-night/core';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,29 +14,40 @@ import { randomInt } from '@/services/random';
 import { Die } from './Die';
 
 const SIDES = [4, 6, 8, 10, 12, 20].map((value) => ({ value, label: String(value) }));
+const MAX_DICE = 12;
 
 export function DiceTool(): ReactElement {
   const [count, setCount] = useState(2);
   const [sides, setSides] = useState(6);
-  const [faces, setFaces] = useState<number[]>([]);
+  // Rolls are counted, so that the same faces twice still show as a new roll.
+  const [last, setLast] = useState<{ number: number; sides: number; faces: number[] }>();
+  const roll = last?.sides === sides && last.faces.length === count ? last : undefined;
 
-  function roll(): void {
+  function rollDice(): void {
     tapFeedback();
-    setFaces(Array.from({ length: count }, () => randomInt(sides) + 1));
+    setLast({ number: (roll?.number ?? 0) + 1, sides, faces: throwDice(count, sides, randomInt) });
   }
 
   return (
-    <Card>
-      <Row wrap style={styles.dice}>
-        {faces.length === 0 && <AppText muted>Tap Roll to throw the dice.</AppText>}
-        {faces.map((value, index) => (
-          <Die key={index} value={value} pips={value <= 6 && sides === 6} />
-        ))}
-      </Row>
-      <Button variant="solid" icon="dice" label="Roll" onPress={roll} />
-      <Stepper label="Dice" value={count} onChange={setCount} min={1} max={12} />
-      <ChipChooser label="Sides" options={SIDES} value={sides} onChange={setSides} />
-    </Card>
+    <>
+      <Card>
+        <Row wrap style={styles.dice}>
+          {Array.from({ length: count }, (_, index) => (
+            <Die key={index} value={roll?.faces[index]} pips={sides === 6} />
+          ))}
+        </Row>
+        <AppText role="status" aria-live="polite" variant="heading" center>
+          {roll
+            ? `Roll ${roll.number}: total ${roll.faces.reduce((sum, face) => sum + face)}`
+            : 'Ready to roll'}
+        </AppText>
+        <Button variant="solid" icon="dice" label="Roll" onPress={rollDice} />
+      </Card>
+      <Card>
+        <Stepper label="Dice" value={count} onChange={setCount} min={1} max={MAX_DICE} />
+        <ChipChooser label="Sides" options={SIDES} value={sides} onChange={setSides} />
+      </Card>
+    </>
   );
 }
 

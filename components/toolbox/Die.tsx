@@ -6,7 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { colors, radius } from '@/constants/theme';
 
 interface Props {
-  value: number;
+  /** Missing before the first roll. */
+  value?: number;
   /** Pips suit only a six-sided die; the others show a number. */
   pips: boolean;
 }
@@ -17,8 +18,13 @@ const PIPS = [[4], [2, 6], [2, 4, 6], [0, 2, 6, 8], [0, 2, 4, 6, 8], [0, 2, 3, 5
 
 export function Die({ value, pips }: Props): ReactElement {
   return (
-    <View accessible role="img" aria-label={`Die showing ${value}`} style={styles.die}>
-      {pips ? (
+    <View
+      accessible
+      role="img"
+      aria-label={value ? `Die showing ${value}` : 'Die not yet rolled'}
+      style={styles.die}
+    >
+      {pips && value ? (
         <Svg width={SIZE} height={SIZE} viewBox="0 0 4 4">
           {PIPS[value - 1]?.map((place) => (
             <Circle
@@ -32,7 +38,7 @@ export function Die({ value, pips }: Props): ReactElement {
         </Svg>
       ) : (
         <AppText variant="total" color={colors.textOnLight} allowFontScaling={false}>
-          {value}
+          {value ?? '?'}
         </AppText>
       )}
     </View>

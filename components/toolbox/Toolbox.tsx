@@ -1,7 +1,65 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { ChipChooser } from '@/components/ui/ChipChooser';
+import { space } from '@/constants/theme';
+import { useDrawPlayers } from '@/hooks/toolbox/useDrawPlayers';
+
+import { CalculatorTool } from './CalculatorTool';
 import { DiceTool } from './DiceTool';
+import { DrawPlayersCard } from './DrawPlayersCard';
+import { QuickScoreTool } from './QuickScoreTool';
+import { SpinnerTool } from './SpinnerTool';
+import { TeamsTool } from './TeamsTool';
+import { TimerTool } from './TimerTool';
 
-export function Toolbox(): ReactElement {
-  return <DiceTool />;
+const TOOLS = [
+  { value: 'timer', label: 'Timer', icon: 'timer-outline' },
+  { value: 'dice', label: 'Dice', icon: 'dice-outline' },
+  { value: 'spinner', label: 'Spinner', icon: 'aperture-outline' },
+  { value: 'teams', label: 'Teams', icon: 'shuffle' },
+  { value: 'calculator', label: 'Calculator', icon: 'calculator-outline' },
+  { value: 'quickScore', label: 'Quick Score', icon: 'add-circle-outline' },
+] as const;
+
+type Tool = (typeof TOOLS)[number]['value'];
+
+interface Props {
+  /** Who the spinner and the shuffler start with: these names, or else this group's roster. */
+  names?: readonly string[];
+  groupId?: string;
 }
+
+export function Toolbox({ names }: Props): ReactElement {
+  const [tool, setTool] = useState<Tool>('timer');
+  const players = useDrawPlayers(names ?? []);
+  // A draw's result is cleared when its players change.
+  const drawKey = players.playing.join('\n');
+  const panels: Record<Tool, ReactElement> = {
+    timer: <TimerTool />,
+    dice: <DiceTool />,
+    spinner: <SpinnerTool key={drawKey} names={players.playing} />,
+    teams: <TeamsTool key={drawKey} names={players.playing} />,
+    calculator: <CalculatorTool active={tool === 'calculator'} />,
+    quickScore: <QuickScoreTool />,
+  };
+  return (
+    <>
+      <ChipChooser hideLabel label="Tool" options={TOOLS} value={tool} onChange={setTool} />
+      {/* Every tool stays mounted, so that a roll or a sum is still there after a look at another. */}
+      {TOOLS.map(({ value }) => (
+        <View key={value} style={value === tool ? styles.shown : styles.hidden}>
+          {panels[value]}
+        </View>
+      ))}
+      <View style={tool === 'spinner' || tool === 'teams' ? styles.shown : styles.hidden}>
+        <DrawPlayersCard players={players} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shown: { gap: space.sm },
+  hidden: { display: 'none' },
+});

@@ -1,1 +1,4 @@
-export {};
+export * from './calculator';
+export * from './countdown';
+export * from './counters';
+export * from './draws';

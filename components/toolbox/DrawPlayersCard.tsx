@@ -1,0 +1,63 @@
+import { drawNamesProblem, splitNames } from '@game-night/core';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { TextField } from '@/components/ui/TextField';
+import type { DrawPlayers } from '@/hooks/toolbox/useDrawPlayers';
+
+interface Props {
+  players: DrawPlayers;
+}
+
+export function DrawPlayersCard({ players }: Props): ReactElement {
+  const [typed, setTyped] = useState('');
+  const [problem, setProblem] = useState<string>();
+
+  function add(): void {
+    const names = splitNames(typed);
+    const refusal = drawNamesProblem(names, players.everyone.length);
+    setProblem(refusal);
+    if (refusal) return;
+    players.add(names);
+    setTyped('');
+  }
+
+  return (
+    <Section title="Players">
+      {players.everyone.length > 0 && (
+        <Row wrap style={{ rowGap: 0 }}>
+          {players.everyone.map(({ name, playing }, index) => (
+            <Chip
+              key={index}
+              label={name}
+              icon={playing ? 'checkmark' : 'remove'}
+              selected={playing}
+              onPress={() => players.toggle(index)}
+            />
+          ))}
+        </Row>
+      )}
+      <TextField
+        label="Add names"
+        hint="Put commas between several. Tap a name to leave it out."
+        error={problem}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={add}
+        blurOnSubmit={false}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <Row wrap>
+        <Button grow compact variant="action" icon="add" label="Add" onPress={add} />
+        {players.everyone.length > 0 && (
+          <Button grow compact label="Clear list" onPress={() => players.replace([])} />
+        )}
+      </Row>
+    </Section>
+  );
+}
