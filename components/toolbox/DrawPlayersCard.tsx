@@ -1,5 +1,6 @@
 import { drawNamesProblem, splitNames } from '@game-night/core';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -28,7 +29,7 @@ export function DrawPlayersCard({ players }: Props): ReactElement {
   return (
     <Section title="Players">
       {players.everyone.length > 0 && (
-        <Row wrap style={{ rowGap: 0 }}>
+        <Row wrap style={styles.chips}>
           {players.everyone.map(({ name, playing }, index) => (
             <Chip
               key={index}
@@ -61,3 +62,7 @@ export function DrawPlayersCard({ players }: Props): ReactElement {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+});

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChipChooser } from '@/components/ui/ChipChooser';
 import { space } from '@/constants/theme';
@@ -22,6 +22,9 @@ const TOOLS = [
   { value: 'quickScore', label: 'Quick Score', icon: 'add-circle-outline' },
 ] as const;
 
+/** Below this height the choice of tools keeps to one line, to leave room for the tool. */
+const SHORT_WINDOW = 640;
+
 type Tool = (typeof TOOLS)[number]['value'];
 
 interface Props {
@@ -31,6 +34,7 @@ interface Props {
 }
 
 export function Toolbox({ names }: Props): ReactElement {
+  const { height } = useWindowDimensions();
   const [tool, setTool] = useState<Tool>('timer');
   const players = useDrawPlayers(names ?? []);
   // A draw's result is cleared when its players change.
@@ -45,7 +49,14 @@ export function Toolbox({ names }: Props): ReactElement {
   };
   return (
     <>
-      <ChipChooser hideLabel label="Tool" options={TOOLS} value={tool} onChange={setTool} />
+      <ChipChooser
+        hideLabel
+        scroll={height < SHORT_WINDOW}
+        label="Tool"
+        options={TOOLS}
+        value={tool}
+        onChange={setTool}
+      />
       {/* Every tool stays mounted, so that a roll or a sum is still there after a look at another. */}
       {TOOLS.map(({ value }) => (
         <View key={value} style={value === tool ? styles.shown : styles.hidden}>

@@ -42,7 +42,7 @@ export function Chip({ label, icon, selected, onPress, style, ...rest }: Props):
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center', borderRadius: radius.pill },
   pill: {
     minHeight: PILL_HEIGHT,
     minWidth: size.touch,
