@@ -11,5 +11,6 @@ module.exports = {
     transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
     transformIgnorePatterns,
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/nativeMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/freshDevice.ts'],
   })),
 };

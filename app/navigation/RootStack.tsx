@@ -15,7 +15,7 @@ const OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex:
 export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={OPTIONS}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'none' }} />
       <Stack.Group
         screenLayout={({ children }) => <ErrorBoundary header={<TopBar />}>{children}</ErrorBoundary>}
       >

@@ -14,8 +14,8 @@ export const toolboxRoutes: Routes<ToolboxParams> = {
     component: ToolsScreen,
     title: 'Toolbox',
     path: 'app/tools',
-    parse: { names: (text) => text.split('\n') },
-    stringify: { names: (names: string[]) => names.join('\n') },
+    parse: { names: (text) => text.split('\n').filter(Boolean) },
+    stringify: { names: (names?: string[]) => names?.join('\n') ?? '' },
   },
 };
 

@@ -1,7 +1,8 @@
-import { drawNamesProblem, splitNames } from '@game-night/core';
+import { counted, drawNamesProblem, splitNames } from '@game-night/core';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
@@ -16,6 +17,7 @@ interface Props {
 export function DrawPlayersCard({ players }: Props): ReactElement {
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string>();
+  const [choosingRoster, setChoosingRoster] = useState(false);
 
   function add(): void {
     const names = splitNames(typed);
@@ -55,10 +57,30 @@ export function DrawPlayersCard({ players }: Props): ReactElement {
       />
       <Row wrap>
         <Button grow compact variant="action" icon="add" label="Add" onPress={add} />
+        {players.rosters.length > 0 && (
+          <Button
+            grow
+            compact
+            icon="people-outline"
+            label="Use a roster"
+            onPress={() => setChoosingRoster(true)}
+          />
+        )}
         {players.everyone.length > 0 && (
           <Button grow compact label="Clear list" onPress={() => players.replace([])} />
         )}
       </Row>
+      <ActionMenu
+        visible={choosingRoster}
+        title="Use a roster"
+        actions={players.rosters.map(({ groupName, names }) => ({
+          label: groupName,
+          hint: counted(names.length, 'player'),
+          icon: 'people-outline',
+          onPress: () => players.replace(names),
+        }))}
+        onClose={() => setChoosingRoster(false)}
+      />
     </Section>
   );
 }

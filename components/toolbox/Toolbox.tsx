@@ -33,10 +33,10 @@ interface Props {
   groupId?: string;
 }
 
-export function Toolbox({ names }: Props): ReactElement {
+export function Toolbox({ names, groupId }: Props): ReactElement {
   const { height } = useWindowDimensions();
   const [tool, setTool] = useState<Tool>('timer');
-  const players = useDrawPlayers(names ?? []);
+  const players = useDrawPlayers(names, groupId);
   // A draw's result is cleared when its players change.
   const drawKey = players.playing.join('\n');
   const panels: Record<Tool, ReactElement> = {

@@ -7,7 +7,8 @@ import {
   type Page,
 } from '@playwright/test';
 
-import { TestServer } from './server';
+import { type Account, TestServer } from './server';
+import { signedInStorage } from './signedInStorage';
 
 export { expect };
 export { type Account, TestServer } from './server';
@@ -20,6 +21,8 @@ export const VIEWPORTS = {
 };
 
 interface DeviceOptions extends BrowserContextOptions {
+  /** Starts with this account's session, as if it had signed in here before. */
+  signedInAs?: Account;
   /** The first page to open. */
   path?: string;
   /** Runs before the first page loads, to watch requests or add a script. */
@@ -42,11 +45,12 @@ export const test = base.extend<{ newDevice: NewDevice }, { server: TestServer }
   newDevice: async ({ browser, server }, use) => {
     const contexts: BrowserContext[] = [];
     const errors: Error[] = [];
-    await use(async ({ path = '/', prepare, ...options } = {}) => {
+    await use(async ({ path = '/', signedInAs, prepare, ...options } = {}) => {
       const context = await browser.newContext({
         baseURL: server.url,
         viewport: VIEWPORTS.phone,
         serviceWorkers: 'block',
+        storageState: signedInAs && signedInStorage(options.baseURL ?? server.url, signedInAs),
         ...options,
       });
       contexts.push(context);

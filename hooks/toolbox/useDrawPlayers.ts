@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { useGroups } from '../store/useGroups';
+
 export interface DrawPlayer {
   name: string;
   playing: boolean;
@@ -9,6 +11,8 @@ export interface DrawPlayers {
   everyone: DrawPlayer[];
   /** The names that the spinner and the shuffler draw from. */
   playing: string[];
+  /** The user's groups that have players. */
+  rosters: { groupId: string; groupName: string; names: string[] }[];
   add: (names: readonly string[]) => void;
   replace: (names: readonly string[]) => void;
   toggle: (index: number) => void;
@@ -18,12 +22,21 @@ function playersOf(names: readonly string[]): DrawPlayer[] {
   return names.map((name) => ({ name, playing: true }));
 }
 
-/** Shows `initialNames`, which may still be loading, until the user changes the list. */
-export function useDrawPlayers(initialNames: readonly string[]): DrawPlayers {
+/** Starts with the given names, or else with the group's roster. */
+export function useDrawPlayers(initialNames?: readonly string[], groupId?: string): DrawPlayers {
+  const rosters = useGroups()
+    .map(({ group }) => ({
+      groupId: group.id,
+      groupName: group.name,
+      names: group.roster.players.filter(({ retired }) => !retired).map(({ name }) => name),
+    }))
+    .filter(({ names }) => names.length > 0);
+  const rosterNames = rosters.find((roster) => roster.groupId === groupId)?.names ?? [];
   const [changed, setChanged] = useState<DrawPlayer[]>();
-  const everyone = changed ?? playersOf(initialNames);
+  const everyone = changed ?? playersOf(initialNames?.length ? initialNames : rosterNames);
   return {
     everyone,
+    rosters,
     playing: everyone.filter(({ playing }) => playing).map(({ name }) => name),
     add: (names) => setChanged([...everyone, ...playersOf(names)]),
     replace: (names) => setChanged(playersOf(names)),
