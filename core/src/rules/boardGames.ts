@@ -1,13 +1,14 @@
 import type { GameType } from '../model/gameType';
 import { builtIn } from './builtIn';
+import type { RulesKey } from './registry';
 
 type Numbers = Pick<GameType, 'rounds' | 'targetScore' | 'options'>;
 
-function sideline(name: string, rulesKey: string, numbers: Numbers): GameType {
+function sideline(name: string, rulesKey: RulesKey, numbers: Numbers): GameType {
   return builtIn(name, 'high', { category: 'sideline', rulesKey, ...numbers });
 }
 
-function yard(name: string, rulesKey: string, numbers: Numbers): GameType {
+function yard(name: string, rulesKey: RulesKey, numbers: Numbers): GameType {
   return builtIn(name, 'high', { category: 'yard', rulesKey, ...numbers });
 }
 

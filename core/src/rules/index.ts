@@ -1,23 +1,13 @@
-import { scorecardRules } from './scorecard';
-import type { Rules } from './types';
-
+export type { BankDetail } from './bank';
 export * from './catalogue';
+export type { ChipsDetail } from './chips';
+export { CRICKET_NUMBERS, type CricketDetail, MARKS_TO_CLOSE } from './cricket';
+export { BULL, DARTS_A_TURN, type DartsDetail } from './darts';
 export * from './moves';
+export * from './registry';
 export * from './scorecard';
 export * from './setup';
+export type { SidesDetail, SideTap } from './sides';
 export * from './types';
-
-const RULES = {
-  scorecard: scorecardRules,
-};
-
-export type RulesKey = keyof typeof RULES;
-export type DetailOf<Key extends RulesKey> = ReturnType<(typeof RULES)[Key]['outcome']>['detail'];
-
-export function rulesKeyOf({ rulesKey }: { rulesKey: string }): RulesKey {
-  return Object.hasOwn(RULES, rulesKey) ? (rulesKey as RulesKey) : 'scorecard';
-}
-
-export function rulesFor(type: { rulesKey: string }): Rules<unknown, unknown> {
-  return RULES[rulesKeyOf(type)];
-}
+export type { YahtzeeDetail, YahtzeeSheet } from './yahtzee';
+export * from './yahtzeeBoxes';

@@ -4,6 +4,7 @@ import type { GameType } from '../model/gameType';
 import { LIMITS } from '../model/limits';
 import { builtInType } from './catalogue';
 import { numberOption, switchOption, withOption } from './options';
+import { type RulesKey, rulesKeyOf } from './registry';
 
 export interface PlayerRange {
   min: number;
@@ -83,24 +84,25 @@ function atLeast(min: number): PlayerRange {
   return { min, max: LIMITS.columns };
 }
 
-const SETUPS = new Map<string, { players: PlayerRange; settings: Setting[] }>([
-  ['yahtzee', { players: atLeast(1), settings: [] }],
-  ['bank', { players: atLeast(2), settings: [choice('rounds', 'Rounds', [10, 15, 20])] }],
-  ['chips', { players: atLeast(3), settings: [] }],
-  ['sets', { players: TWO_SIDES, settings: [BEST_OF] }],
-  ['periods', { players: TWO_SIDES, settings: [] }],
-  ['innings', { players: TWO_SIDES, settings: [wholeNumber('rounds', 'Innings')] }],
-  ['cornhole', { players: TWO_SIDES, settings: [PLAY_TO] }],
-  ['kanJam', { players: TWO_SIDES, settings: [] }],
-  ['race', { players: TWO_SIDES, settings: [PLAY_TO] }],
-  ['countdown', { players: atLeast(1), settings: [DOUBLE_OUT] }],
-  ['cricket', { players: atLeast(2), settings: [] }],
-  ['clock', { players: atLeast(1), settings: [] }],
-]);
+const SETUPS: Record<RulesKey, { players: PlayerRange; settings?: Setting[] }> = {
+  scorecard: { players: atLeast(1) },
+  yahtzee: { players: atLeast(1), settings: [] },
+  bank: { players: atLeast(2), settings: [choice('rounds', 'Rounds', [10, 15, 20])] },
+  chips: { players: atLeast(3), settings: [] },
+  sets: { players: TWO_SIDES, settings: [BEST_OF] },
+  periods: { players: TWO_SIDES, settings: [] },
+  innings: { players: TWO_SIDES, settings: [wholeNumber('rounds', 'Innings')] },
+  cornhole: { players: TWO_SIDES, settings: [PLAY_TO] },
+  kanJam: { players: TWO_SIDES, settings: [] },
+  race: { players: TWO_SIDES, settings: [PLAY_TO] },
+  countdown: { players: atLeast(1), settings: [DOUBLE_OUT] },
+  cricket: { players: atLeast(2), settings: [] },
+  clock: { players: atLeast(1), settings: [] },
+};
 
 /** How many columns a game starts with. In a game of two sides, a column is a side. */
 export function playerRange(type: GameType): PlayerRange {
-  const { min, max } = SETUPS.get(type.rulesKey)?.players ?? atLeast(1);
+  const { min, max } = SETUPS[rulesKeyOf(type)].players;
   const most = Math.min(numberOption(type, 'maxPlayers', max), max);
   return { min: Math.min(numberOption(type, 'minPlayers', min), most), max: most };
 }
@@ -117,5 +119,5 @@ function scorecardSettings(type: GameType): Setting[] {
 
 /** The list stays the same as its settings are written. */
 export function settingsOf(type: GameType): readonly Setting[] {
-  return SETUPS.get(type.rulesKey)?.settings ?? scorecardSettings(type);
+  return SETUPS[rulesKeyOf(type)].settings ?? scorecardSettings(type);
 }
