@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { TopBar } from '@/components/ui/TopBar';
+import type { LeaveGuard } from '@/hooks/setup/useLeaveGuard';
+
+import { LeaveQuestion } from './LeaveQuestion';
+
+interface Props {
+  title: string;
+  children: ReactNode;
+  /** Shown beside the button, since its cause may be scrolled out of view. */
+  problem?: string | false;
+  submitLabel: string;
+  onSubmit: () => void;
+  guard: LeaveGuard;
+}
+
+/** A form that scrolls above its one button. */
+export function SetupFrame({ title, children, problem, submitLabel, onSubmit, guard }: Props): ReactElement {
+  const footer = (
+    <>
+      {!!problem && <Banner tone="warning" message={problem} />}
+      <Button variant="action" label={submitLabel} onPress={() => guard.pass(onSubmit)} />
+    </>
+  );
+  return (
+    <Screen scroll header={<TopBar title={title} />} footer={footer}>
+      {children}
+      <LeaveQuestion guard={guard} />
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import {
+  describeGameType,
+  type GameSetup,
+  type GameType,
+  type Group,
+  type Lineup,
+  lineupProblem,
+  playerRange,
+  type Seat,
+  seatLineup,
+} from '@game-night/core';
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Stepper } from '@/components/ui/Stepper';
+import { useLastTable } from '@/hooks/setup/useLastTable';
+import { useLeaveGuard } from '@/hooks/setup/useLeaveGuard';
+import { useLineup } from '@/hooks/setup/useLineup';
+import { useSettings } from '@/hooks/setup/useSettings';
+import { attempt } from '@/hooks/store/attempt';
+import { useLibrary } from '@/hooks/store/useDevice';
+import { useGroup } from '@/hooks/store/useGroups';
+
+import { PlayerPicker } from './PlayerPicker';
+import { SeatOrder } from './SeatOrder';
+import { SettingsSection } from './SettingsSection';
+import { SetupFrame } from './SetupFrame';
+import { TeamsCard } from './TeamsCard';
+
+interface Props {
+  type: GameType;
+  group: Group | undefined;
+  initial?: Lineup;
+  /** Shown first. */
+  children?: ReactNode;
+  onStart: (setup: GameSetup) => void;
+}
+
+/** Players, seats, teams and settings for any game. */
+export function TableSetup({ type, group, initial, children, onStart }: Props): ReactElement {
+  const library = useLibrary();
+  const groupId = group?.id ?? null;
+  const draft = useLineup(useGroup(groupId)?.group.roster, initial);
+  const lastTable = useLastTable(groupId, draft.roster);
+  const settings = useSettings(type, group);
+  const guard = useLeaveGuard(draft.holdsTyping);
+  const range = playerRange(type);
+  const [blankCount, setBlankCount] = useState(Math.min(range.max, type.category === 'darts' ? 2 : 4));
+  const [hasTried, setHasTried] = useState(initial !== undefined);
+  const problemOf = (lineup: Lineup): string | undefined =>
+    lineup.sitters.length === 0 ? undefined : lineupProblem(lineup, type.name, range);
+  const fieldProblem =
+    (draft.typedProblem && 'Check the names you typed.') ??
+    (settings.problems.size > 0 && 'Check the numbers under “This game”.');
+
+  function start(): void {
+    setHasTried(true);
+    const lineup = draft.addTyped();
+    if (!lineup || problemOf(lineup) || settings.problems.size > 0) return;
+    const blanks = Array.from({ length: blankCount }, (): Seat => ({}));
+    attempt(() => {
+      const seats = lineup.sitters.length === 0 ? blanks : seatLineup(library, groupId, lineup);
+      onStart({ gameType: settings.type, groupId, seats });
+    });
+  }
+
+  return (
+    <SetupFrame
+      title={type.name}
+      problem={hasTried && (fieldProblem || problemOf(draft.lineup))}
+      submitLabel="Start"
+      onSubmit={start}
+      guard={guard}
+    >
+      <AppText variant="small" center>
+        {describeGameType(settings.type)}
+      </AppText>
+      {children}
+      <PlayerPicker draft={draft} lastTable={lastTable} />
+      {draft.lineup.sitters.length === 0 && (
+        <Card>
+          <AppText variant="small" muted>
+            Or start without names, and add them as you play.
+          </AppText>
+          {range.min < range.max && (
+            <Stepper label="Players" value={blankCount} onChange={setBlankCount} {...range} />
+          )}
+        </Card>
+      )}
+      <SeatOrder draft={draft} />
+      <TeamsCard draft={draft} range={range} />
+      <SettingsSection settings={settings} />
+    </SetupFrame>
+  );
+}

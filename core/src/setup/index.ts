@@ -1,0 +1,5 @@
+export * from './catalogue';
+export * from './customGame';
+export * from './lineup';
+export * from './settings';
+export * from './sides';

@@ -1,0 +1,17 @@
+import { type Lineup, lineupOfSeats, type Roster } from '@game-night/core';
+import { useMemo } from 'react';
+
+import { useSummaries } from '../store/useSummaries';
+
+/** Who sat at a group's latest named table, or the shelf's for null, without anyone retired since. */
+export function useLastTable(groupId: string | null, roster: Roster | undefined): Lineup {
+  const summaries = useSummaries();
+  return useMemo(() => {
+    const last = summaries.find(
+      ({ groupId: id, category, createdBy, placings }) =>
+        id === groupId && createdBy && category !== 'sideline' && placings.some(({ label }) => label),
+    );
+    const { sitters, teamCount } = lineupOfSeats(last?.placings ?? [], roster);
+    return { teamCount, sitters: sitters.filter(({ player }) => !player?.retired) };
+  }, [summaries, groupId, roster]);
+}
