@@ -1,1 +1,4 @@
 export * from '../setup';
+export * from './actions';
+export * from './playlists';
+export * from './progress';
