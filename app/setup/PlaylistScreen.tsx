@@ -40,9 +40,16 @@ export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>): 
       editPlaylist(library, playlist, { deleted: true });
       navigation.goBack();
     });
-  const menu = <IconButton icon="ellipsis-horizontal" label="Playlist options" onPress={() => setOpen('menu')} />;
+  const menu = (
+    <IconButton icon="ellipsis-horizontal" label="Playlist options" onPress={() => setOpen('menu')} />
+  );
   const start = gamesOfPlaylist(group, playlist).some(Boolean) && (
-    <Button variant="action" icon="play" label="Pick tonight’s players" onPress={() => navigation.navigate('NightSetup', { groupId, playlistId })} />
+    <Button
+      variant="action"
+      icon="play"
+      label="Pick tonight’s players"
+      onPress={() => navigation.navigate('NightSetup', { groupId, playlistId })}
+    />
   );
 
   return (
@@ -51,7 +58,12 @@ export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>): 
       {playlist.gameTypeIds.length > 0 ? (
         <Button {...add} />
       ) : (
-        <EmptyState icon="list" title="No games yet" message="Add them in the order you want to play." action={add} />
+        <EmptyState
+          icon="list"
+          title="No games yet"
+          message="Add them in the order you want to play."
+          action={add}
+        />
       )}
       <ActionMenu
         visible={open === 'menu'}

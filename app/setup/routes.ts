@@ -31,9 +31,18 @@ export const setupRoutes: Routes<SetupParams> = {
   Builder: { component: BuilderScreen, title: 'Custom game', path: 'app/builder' },
   TypeHistory: { component: TypeHistoryScreen, title: 'History', path: 'app/played' },
   Playlist: { component: PlaylistScreen, title: 'Playlist', path: 'app/playlist/:groupId/:playlistId' },
-  NightSetup: { component: NightSetupScreen, title: 'Tonight’s players', path: 'app/tonight/:groupId/:playlistId' },
+  NightSetup: {
+    component: NightSetupScreen,
+    title: 'Tonight’s players',
+    path: 'app/tonight/:groupId/:playlistId',
+  },
   Night: { component: NightScreen, title: 'Standings and games', path: 'app/night/:groupId/:nightId' },
-  NightTable: { component: NightTableScreen, title: 'Players', path: 'app/night/:groupId/:nightId/:position', parse: { position: Number } },
+  NightTable: {
+    component: NightTableScreen,
+    title: 'Players',
+    path: 'app/night/:groupId/:nightId/:position',
+    parse: { position: Number },
+  },
 };
 
 export const newGameTab: ComponentType = NewGameScreen;

@@ -53,7 +53,12 @@ export function NightGames({ group, progress }: Props): ReactElement {
             onPress={summary && (() => navigation.navigate('Game', { gameId: summary.id }))}
             action={
               hasOptions && (
-                <IconButton disc icon="ellipsis-horizontal" label={`Options for ${name}`} onPress={() => setMenuPosition(position)} />
+                <IconButton
+                  disc
+                  icon="ellipsis-horizontal"
+                  label={`Options for ${name}`}
+                  onPress={() => setMenuPosition(position)}
+                />
               )
             }
           />

@@ -18,7 +18,12 @@ export function NightTableForm({ group, progress, slot, type }: Props): ReactEle
   const { playWith } = useNightActions(group, progress);
   const gameId = slot.summary?.id;
   return (
-    <TableSetup type={type} group={group} initial={tableFor(group, progress, type)} onStart={(setup) => playWith(slot, setup)}>
+    <TableSetup
+      type={type}
+      group={group}
+      initial={tableFor(group, progress, type)}
+      onStart={(setup) => playWith(slot, setup)}
+    >
       {!!gameId && (
         <Banner
           tone="warning"

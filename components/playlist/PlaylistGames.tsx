@@ -23,7 +23,8 @@ interface Props {
 export function PlaylistGames({ group, playlist }: Props): ReactElement {
   const library = useLibrary();
   const ids = playlist.gameTypeIds;
-  const save = (gameTypeIds: string[]): void => attempt(() => editPlaylist(library, playlist, { gameTypeIds }));
+  const save = (gameTypeIds: string[]): void =>
+    attempt(() => editPlaylist(library, playlist, { gameTypeIds }));
   return (
     <>
       {gamesOfPlaylist(group, playlist).map((type, position) => {

@@ -14,7 +14,13 @@ interface Props {
   onClose: () => void;
 }
 
-export function PlaylistNameDialog({ title, initial = '', submitLabel, onSubmit, onClose }: Props): ReactElement {
+export function PlaylistNameDialog({
+  title,
+  initial = '',
+  submitLabel,
+  onSubmit,
+  onClose,
+}: Props): ReactElement {
   const [name, setName] = useState(initial);
   const [problem, setProblem] = useState<string>();
 
@@ -29,7 +35,12 @@ export function PlaylistNameDialog({ title, initial = '', submitLabel, onSubmit,
   }
 
   return (
-    <Dialog title={title} dirty={name !== initial} onClose={onClose} actions={<Button grow variant="action" label={submitLabel} onPress={submit} />}>
+    <Dialog
+      title={title}
+      dirty={name !== initial}
+      onClose={onClose}
+      actions={<Button grow variant="action" label={submitLabel} onPress={submit} />}
+    >
       <TextField
         label="Playlist name"
         placeholder="Friday classics"

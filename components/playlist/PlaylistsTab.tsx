@@ -40,7 +40,12 @@ export function PlaylistsTab({ group }: { group: Group }): ReactElement {
             onPress={() => navigation.navigate('Playlist', params)}
             action={
               games.some(Boolean) && (
-                <IconButton disc icon="play" label={`Start ${playlist.name}`} onPress={() => navigation.navigate('NightSetup', params)} />
+                <IconButton
+                  disc
+                  icon="play"
+                  label={`Start ${playlist.name}`}
+                  onPress={() => navigation.navigate('NightSetup', params)}
+                />
               )
             }
           />
@@ -68,7 +73,9 @@ export function PlaylistsTab({ group }: { group: Group }): ReactElement {
           title="New playlist"
           submitLabel="Create"
           onClose={() => setIsNaming(false)}
-          onSubmit={(name) => navigation.navigate('Playlist', { groupId, playlistId: createPlaylist(library, groupId, name) })}
+          onSubmit={(name) =>
+            navigation.navigate('Playlist', { groupId, playlistId: createPlaylist(library, groupId, name) })
+          }
         />
       )}
     </ScrollView>

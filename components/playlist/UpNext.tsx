@@ -32,11 +32,20 @@ export function UpNext({ group, progress, slot }: Props): ReactElement {
           {name}
         </AppText>
         <AppText variant="small" muted>
-          {summary ? summary.placings.map(({ label }) => label).filter(Boolean).join(', ') : names}
+          {summary
+            ? summary.placings
+                .map(({ label }) => label)
+                .filter(Boolean)
+                .join(', ')
+            : names}
         </AppText>
       </View>
       {summary ? (
-        <Button variant="action" label={`Open ${name}`} onPress={() => navigation.navigate('Game', { gameId: summary.id })} />
+        <Button
+          variant="action"
+          label={`Open ${name}`}
+          onPress={() => navigation.navigate('Game', { gameId: summary.id })}
+        />
       ) : (
         <>
           {!!problem && (
@@ -44,10 +53,30 @@ export function UpNext({ group, progress, slot }: Props): ReactElement {
               {problem}
             </AppText>
           )}
-          <Button variant="action" icon={problem ? 'people' : 'play'} label={problem ? 'Change table' : `Start ${name}`} onPress={() => actions.play(slot)} />
+          <Button
+            variant="action"
+            icon={problem ? 'people' : 'play'}
+            label={problem ? 'Change table' : `Start ${name}`}
+            onPress={() => actions.play(slot)}
+          />
           <Row>
-            {!problem && <Button grow compact icon="people-outline" label="Change table" onPress={() => actions.changeTable(slot)} />}
-            <Button grow compact icon="play-skip-forward-outline" label="Skip" aria-label={`Skip ${name}`} onPress={() => actions.skip(slot)} />
+            {!problem && (
+              <Button
+                grow
+                compact
+                icon="people-outline"
+                label="Change table"
+                onPress={() => actions.changeTable(slot)}
+              />
+            )}
+            <Button
+              grow
+              compact
+              icon="play-skip-forward-outline"
+              label="Skip"
+              aria-label={`Skip ${name}`}
+              onPress={() => actions.skip(slot)}
+            />
           </Row>
         </>
       )}

@@ -32,7 +32,11 @@ export function useNightActions(group: Group, progress: NightProgress): NightAct
   const library = useLibrary();
   const navigation = useNavigation();
   const startGame = useStartGame();
-  const placeOf = ({ position }: NightSlot): NightPlace => ({ groupId: group.id, nightId: progress.night.id, position });
+  const placeOf = ({ position }: NightSlot): NightPlace => ({
+    groupId: group.id,
+    nightId: progress.night.id,
+    position,
+  });
 
   const actions: NightActions = {
     seating({ type }) {
@@ -44,7 +48,8 @@ export function useNightActions(group: Group, progress: NightProgress): NightAct
       const { type } = slot;
       if (!type || actions.seating(slot).problem) return actions.changeTable(slot);
       const seats = attempt(() => seatLineup(library, group.id, tableFor(group, progress, type)));
-      if (seats) actions.playWith(slot, { gameType: withGroupDefaults(type, group), groupId: group.id, seats });
+      if (seats)
+        actions.playWith(slot, { gameType: withGroupDefaults(type, group), groupId: group.id, seats });
     },
     playWith(slot, setup) {
       const gameId = startGame(setup);

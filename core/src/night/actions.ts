@@ -10,13 +10,16 @@ import { gamesOfPlaylist } from './playlists';
 export const NIGHT_PLAYERS = { min: 1, max: LIMITS.columns };
 
 export function nightLineupProblem(lineup: Lineup): string | undefined {
-  return lineup.sitters.length === 0 ? 'Pick who is playing tonight.' : lineupProblem(lineup, 'A night', NIGHT_PLAYERS);
+  return lineup.sitters.length === 0
+    ? 'Pick who is playing tonight.'
+    : lineupProblem(lineup, 'A night', NIGHT_PLAYERS);
 }
 
 /** Returns the night's id. It takes a copy of the playlist, so later edits leave it alone. */
 export function startNight(library: Library, group: Group, playlist: Playlist, lineup: Lineup): string {
   const gameTypeIds = gamesOfPlaylist(group, playlist).flatMap((type) => type?.id ?? []);
-  const problem = gameTypeIds.length === 0 ? 'Add a game to this playlist first.' : nightLineupProblem(lineup);
+  const problem =
+    gameTypeIds.length === 0 ? 'Add a game to this playlist first.' : nightLineupProblem(lineup);
   if (problem) throw new Refusal('invalid', problem);
   const nightId = library.platform.newId();
   const seats = seatLineup(library, group.id, lineup);
@@ -31,7 +34,11 @@ export interface NightPlace {
 }
 
 /** Says which game was played at a place in the night, or with null skips it. */
-export function fillNightSlot(library: Library, { groupId, nightId, position }: NightPlace, gameId: string | null): void {
+export function fillNightSlot(
+  library: Library,
+  { groupId, nightId, position }: NightPlace,
+  gameId: string | null,
+): void {
   void library.appendGroup(groupId, [{ kind: 'nightGame', nightId, position, gameId }]);
 }
 

@@ -26,7 +26,12 @@ export function editPlaylist(
 }
 
 /** Returns its id. */
-export function createPlaylist(library: Library, groupId: string, name: string, gameTypeIds: string[] = []): string {
+export function createPlaylist(
+  library: Library,
+  groupId: string,
+  name: string,
+  gameTypeIds: string[] = [],
+): string {
   const id = library.platform.newId();
   editPlaylist(library, { id, groupId, name, gameTypeIds: [] }, { gameTypeIds });
   return id;

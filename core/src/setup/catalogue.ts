@@ -35,7 +35,8 @@ export function searchCatalogue(customTypes: readonly GameType[], query: string)
 export function describeGameType(type: GameType): string {
   const { rulesKey, winDirection, targetScore, rounds } = type;
   const { min, max } = playerRange(type);
-  const players = max === 2 ? 'Two sides' : `${min} or more players`;
+  const crowd = min === 1 ? 'Any number of players' : `${min} or more players`;
+  const players = max === 2 ? 'Two sides' : crowd;
   const settings = settingsOf(type).flatMap((setting) => {
     const value = setting.read(type);
     if (!value || setting.key === 'targetScore') return [];
