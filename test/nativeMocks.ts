@@ -33,7 +33,7 @@ jest.mock('expo-crypto', () => {
 jest.mock('expo-secure-store', () => {
   const values = new Map();
   return {
-    ...jest.requireActual('expo-secure-store'),
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
     getItemAsync: jest.fn(async (key) => values.get(key) ?? null),
     setItemAsync: jest.fn(async (key, value) => void values.set(key, value)),
     deleteItemAsync: jest.fn(async (key) => void values.delete(key)),
