@@ -1,0 +1,106 @@
+import { type Board, formatNumber } from '@game-night/core';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { colors, radius, space } from '@/constants/theme';
+import { linesOf } from '@/utils/liveView';
+
+interface Props {
+  board: Board;
+  myColumnId: string | undefined;
+}
+
+const ROW_HEIGHT = 36;
+const COLUMN_WIDTH = 64;
+const LABEL_WIDTH = 120;
+
+/** The board's rows as a table. It is laid out by column, so that the labels stay while the scores scroll. */
+export function LiveSheet({ board, myColumnId }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const cell = [styles.cell, { height: ROW_HEIGHT * Math.max(fontScale, 1) }];
+  const labels = ['', ...board.rows.map(({ label }) => label), 'Total'];
+
+  return (
+    <View style={styles.sheet}>
+      <View aria-hidden style={styles.labels}>
+        {labels.map((label, row) => (
+          <View key={row} style={cell}>
+            <AppText variant="caption" numberOfLines={2}>
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.columns}>
+        {linesOf(board).map(({ column, leads }, index) => {
+          const isMine = column.id === myColumnId;
+          return (
+            <View key={column.id} style={[styles.column, isMine && styles.mine]}>
+              <View style={[cell, styles.end]}>
+                <AppText
+                  variant="label"
+                  color={isMine ? column.color : undefined}
+                  numberOfLines={1}
+                  style={styles.name}
+                >
+                  {column.label}
+                </AppText>
+                {column.id === board.dealerId && (
+                  <View accessible role="img" aria-label="dealer" style={styles.dealer}>
+                    <AppText variant="caption" color={colors.textOnLight}>
+                      D
+                    </AppText>
+                  </View>
+                )}
+              </View>
+              {board.rows.map(({ label, cells }, row) => (
+                <View
+                  key={row}
+                  accessible
+                  role="group"
+                  aria-label={`${column.label}, ${label}: ${cells[index] || 'blank'}`}
+                  style={cell}
+                >
+                  <AppText variant="score" numberOfLines={1}>
+                    {cells[index]}
+                  </AppText>
+                </View>
+              ))}
+              <View style={[cell, styles.end]}>
+                <AppText variant="score" color={leads ? colors.gold : undefined}>
+                  {formatNumber(column.total)}
+                </AppText>
+              </View>
+            </View>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  labels: { maxWidth: LABEL_WIDTH, backgroundColor: colors.cardStrong },
+  columns: { flexGrow: 1 },
+  column: { flexGrow: 1, minWidth: COLUMN_WIDTH },
+  mine: { backgroundColor: colors.tint },
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  end: { backgroundColor: colors.cardStrong },
+  name: { maxWidth: LABEL_WIDTH },
+  dealer: { paddingHorizontal: space.xs, borderRadius: radius.pill, backgroundColor: colors.white },
+});

@@ -1,0 +1,33 @@
+import type { Device, RouteReply } from '@game-night/core';
+import { queryOptions, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+
+import { useDevice, useSession } from '@/hooks/store/useDevice';
+
+type ServerInfo = RouteReply<'serverInfo'>;
+
+export interface ShareAddress {
+  /** What links and QR codes start with. */
+  origin: string;
+  /** Set when not everyone can reach that address. */
+  note: string | undefined;
+}
+
+const REACH_NOTES: Record<ServerInfo['reach'], string | undefined> = {
+  internet: undefined,
+  wifi: 'This link works only on this Wi-Fi.',
+  computer: 'This link works only on this computer. Start the server with --lan to open it to your Wi-Fi.',
+};
+
+export function serverInfoQuery(device: Device): UseQueryOptions<ServerInfo, Error, ServerInfo, string[]> {
+  return queryOptions({
+    queryKey: ['serverInfo', device.server],
+    queryFn: () => device.callOpen()('serverInfo', {}),
+  });
+}
+
+/** Until the server has said how others reach it, this is the address that the device itself uses. */
+export function useShareAddress(): ShareAddress {
+  const { mode, server } = useSession();
+  const { data } = useQuery({ ...serverInfoQuery(useDevice()), enabled: mode === 'signedIn' });
+  return { origin: data?.shareUrl ?? server, note: data && REACH_NOTES[data.reach] };
+}

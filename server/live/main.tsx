@@ -1,0 +1,5 @@
+import { render } from 'preact';
+
+import { LivePage } from './LivePage';
+
+render(<LivePage />, document.body.appendChild(document.createElement('div')));

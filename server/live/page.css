@@ -1,0 +1,3 @@
+@import './styles/frame.css';
+@import './styles/board.css';
+@import './styles/wide.css';
