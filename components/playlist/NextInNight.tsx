@@ -19,16 +19,19 @@ export function NextInNight({ game }: { game: Game }): ReactElement | null {
   const { night, current } = progress;
   // The list of games learns of the finish a moment after the board does.
   if (current?.summary?.id === game.id) return null;
-  if (current) return <UpNext group={group} progress={progress} slot={current} />;
+  const openNight = (): void =>
+    navigation.navigate('Night', { groupId: group.id, nightId: night.id }, { pop: true });
+  if (current) {
+    return (
+      <UpNext group={group} progress={progress} slot={current}>
+        <Button compact variant="plain" icon="trophy-outline" label="Standings so far" onPress={openNight} />
+      </UpNext>
+    );
+  }
   return (
     <Card>
       <AppText variant="strong">{night.name} is over</AppText>
-      <Button
-        variant="action"
-        icon="trophy"
-        label="See the night’s standings"
-        onPress={() => navigation.navigate('Night', { groupId: group.id, nightId: night.id }, { pop: true })}
-      />
+      <Button variant="action" icon="trophy" label="See the night’s standings" onPress={openNight} />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import type { Group, NightProgress, NightSlot } from '@game-night/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -14,10 +14,11 @@ interface Props {
   group: Group;
   progress: NightProgress;
   slot: NightSlot;
+  children?: ReactNode;
 }
 
 /** The night's game in play, or the next one with its table. */
-export function UpNext({ group, progress, slot }: Props): ReactElement {
+export function UpNext({ group, progress, slot, children }: Props): ReactElement {
   const navigation = useNavigation();
   const actions = useNightActions(group, progress);
   const { name, summary, position } = slot;
@@ -80,6 +81,7 @@ export function UpNext({ group, progress, slot }: Props): ReactElement {
           </Row>
         </>
       )}
+      {children}
     </Card>
   );
 }

@@ -66,7 +66,7 @@ export function Catalogue({ groupId }: { groupId?: string }): ReactElement {
           leading={<Avatar icon="flash" color={colors.white} />}
           title="Quick Game"
           label="Quick Game"
-          subtitle="Four columns and no questions. Name it when you finish."
+          subtitle="Score now, name it at the end"
           onPress={() => start({ ...QUICK_SETUP, groupId: groupId ?? null })}
         />
       )}

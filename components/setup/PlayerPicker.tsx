@@ -60,7 +60,7 @@ export function PlayerPicker({ draft, lastTable }: Props): ReactElement {
       </View>
       <TextField
         label="Add names"
-        placeholder="Ana, Ben, Cy"
+        placeholder="One, or several with commas"
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"

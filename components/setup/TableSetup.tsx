@@ -78,7 +78,7 @@ export function TableSetup({ type, group, initial, children, onStart }: Props): 
       </AppText>
       {children}
       <PlayerPicker draft={draft} lastTable={lastTable} />
-      {draft.lineup.sitters.length === 0 && (
+      {draft.lineup.sitters.length === 0 && !draft.holdsTyping && (
         <Card>
           <AppText variant="small" muted>
             Or start without names, and add them as you play.

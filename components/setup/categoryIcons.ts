@@ -8,5 +8,5 @@ export const CATEGORY_ICONS: Record<Category, IconName> = {
   sideline: 'basketball-outline',
   yard: 'sunny-outline',
   darts: 'locate-outline',
-  custom: 'create-outline',
+  custom: 'grid-outline',
 };

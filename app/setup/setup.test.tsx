@@ -1,0 +1,59 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '../App';
+
+const button = (name: string) => screen.findByRole('button', { name });
+const press = async (name: string) => fireEvent.press(await button(name));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function search(query: string) {
+  render(<App />);
+  fireEvent.press(await screen.findByRole('tab', { name: 'New Game' }));
+  await type('Search games', query);
+}
+
+test('a table that is too large is told how to fit, and plays in teams', async () => {
+  await search('CORN hole');
+  await press('Cornhole');
+  await type('Add names', 'Ana, Ben, Cy, ana');
+  await press('Start');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Ana is there twice/);
+
+  await type('Add names', 'Ana, Ben, Cy, Dee');
+  await press('Start');
+  expect(await screen.findByText(/Cornhole has room for 2 sides/)).toBeVisible();
+
+  await press('Move Dee up');
+  fireEvent.press(screen.getByRole('switch', { name: /Play in teams/ }));
+  await press('Start');
+  expect(await screen.findAllByLabelText(/Ana & Dee/)).not.toHaveLength(0);
+  expect(screen.queryByLabelText('Add names')).toBeNull();
+});
+
+test('going back asks before typed names are lost', async () => {
+  await search('hearts');
+  await press('Hearts');
+  await type('Add names', 'Ana');
+  await press('Back');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Add names')).toHaveDisplayValue('Ana');
+
+  await press('Back');
+  await press('Discard');
+  expect(await button('Hearts')).toBeVisible();
+});
+
+test('the builder takes the name that was searched for, checks its fields and leads to the players', async () => {
+  await search('Farkle');
+  await press('Build a custom game');
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Farkle');
+  await type('Target score', 'ten');
+  await press('Save');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/A target is a whole number/);
+
+  await type('Target score', '10,000');
+  await press('Save');
+  expect(await screen.findByLabelText('Add names')).toBeVisible();
+  expect(screen.getByLabelText('Target score')).toHaveDisplayValue('10000');
+});
