@@ -20,6 +20,18 @@ const NO_REACT = {
 };
 const HANDED_IN = 'core is handed its clock, randomness and I/O.';
 
+// These pass every test here, in Node and Chromium, and would then throw on a phone.
+const NOT_IN_HERMES = [
+  ...['toSorted', 'groupBy', 'withResolvers', 'fromAsync', 'isWellFormed', 'toWellFormed'].map(
+    (property) => ({ property }),
+  ),
+  ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+  { object: 'AbortSignal', property: 'timeout' },
+].map((api) => ({ ...api, message: 'Phones may lack it.' }));
+
 module.exports = defineConfig([
   globalIgnores(['dist', '.cache', '.expo', 'android', 'ios', 'test-results']),
   expo,
@@ -50,6 +62,11 @@ module.exports = defineConfig([
     },
   },
   {
+    files: LAYERS.map((layer) => `${layer}/**`),
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+  },
+  {
     files: ['core/src/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: [NO_REACT, { group: ['node:*'], message: HANDED_IN }] }],
@@ -61,6 +78,7 @@ module.exports = defineConfig([
       ],
       'no-restricted-properties': [
         'error',
+        ...NOT_IN_HERMES,
         { object: 'Date', property: 'now', message: HANDED_IN },
         { object: 'Math', property: 'random', message: HANDED_IN },
       ],

@@ -14,6 +14,7 @@ export function TabNavigator(): ReactElement {
     <Tabs.Navigator
       tabBar={(props) => <TabStrip {...props} />}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      backBehavior="history"
       screenOptions={{ headerShown: false }}
     >
       {Object.entries(tabs).map(
