@@ -36,6 +36,7 @@ export function HomeScreen(): ReactElement {
     <HeaderBand>
       <Row>
         <Button grow variant="solid" icon="flash" label="Quick Game" onPress={() => start(QUICK_SETUP)} />
+        <Button grow icon="qr-code-outline" label="Join" onPress={() => navigation.navigate('Join')} />
       </Row>
     </HeaderBand>
   );

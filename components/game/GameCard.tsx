@@ -2,7 +2,7 @@ import { type Game, type GameSummary, isKeptBy, keeperName } from '@game-night/c
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { IconName } from '@/components/ui/Icon';
+import { CATEGORY_ICONS } from '@/components/setup/categoryIcons';
 import { ListCard } from '@/components/ui/ListCard';
 import { LiveBadge } from '@/components/ui/LiveBadge';
 import { useConnection } from '@/hooks/store/useConnection';
@@ -15,15 +15,6 @@ interface Props {
   /** Of a game with a log: one that has a `createdBy`. */
   summary: GameSummary;
 }
-
-const ICONS: Record<GameSummary['category'], IconName> = {
-  card: 'albums-outline',
-  dice: 'dice-outline',
-  sideline: 'basketball-outline',
-  yard: 'sunny-outline',
-  darts: 'locate-outline',
-  custom: 'grid-outline',
-};
 
 function titleOf({ name, category, placings }: GameSummary): string {
   const sides = placings.map(({ label }) => label).filter(Boolean);
@@ -48,7 +39,7 @@ export function GameCard({ summary }: Props): ReactElement {
   ];
   return (
     <ListCard
-      icon={ICONS[summary.category]}
+      icon={CATEGORY_ICONS[summary.category]}
       title={titleOf(summary)}
       subtitle={facts.filter(Boolean).join(' · ')}
       trailing={isActive && isShared && connection === 'online' && <LiveBadge />}

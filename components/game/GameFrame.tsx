@@ -1,17 +1,123 @@
-import type { Game, GameView } from '@game-night/core';
-import type { ReactElement } from 'react';
+import { describeEntry, type Game, type GameView, isScorecard, rulesKeyOf } from '@game-night/core';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { boardFor } from '@/components/boards/registry';
+import { Notices } from '@/components/sync/Notices';
+import { SyncProblems } from '@/components/sync/SyncProblems';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { space } from '@/constants/theme';
+import { type BoardGuard, BoardGuardContext } from '@/hooks/game/boardGuard';
+import { useGameSounds } from '@/hooks/game/useGameSounds';
+import { useGameTable } from '@/hooks/game/useGameTable';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useStayAwake } from '@/hooks/useStayAwake';
 
-import { PlacingRow } from './PlacingRow';
+import { ColumnDialog } from './ColumnDialog';
+import { GameActions } from './GameActions';
+import { GameChips } from './GameChips';
+import { type GameDialog, GameDialogs } from './GameDialogs';
+import { GameStanding } from './GameStanding';
 
-export function GameFrame({ game }: { game: Game; sync?: GameView }): ReactElement {
+interface Props {
+  game: Game;
+  sync: GameView;
+}
+
+/** However many messages there are, the board keeps most of the screen. */
+const MESSAGES_SHARE = 0.3;
+
+/** All that surrounds a board, and is the same for every game. */
+export function GameFrame({ game, sync }: Props): ReactElement {
+  const navigation = useNavigation();
+  const table = useGameTable(game);
+  const isLandscape = useIsLandscape();
+  const { height } = useWindowDimensions();
+  const guard = useRef<BoardGuard>(null);
+  const [dialog, setDialog] = useState<GameDialog>();
+  const [editedId, setEditedId] = useState<string>();
+  useStayAwake(game.status !== 'finished');
+  useGameSounds(game.id);
+
+  const { Board, fullscreenInLandscape } = boardFor(rulesKeyOf(game.type));
+  const isFullscreen = isLandscape && fullscreenInLandscape === true;
+  // The scorecard's keypad runs to the edges of the screen.
+  const isBare = isScorecard(game);
+  const edited = game.columns.find(({ id }) => id === editedId);
+
+  function guarded(action: keyof BoardGuard, proceed: () => void): void {
+    if (guard.current) guard.current[action](proceed);
+    else proceed();
+  }
+
+  function undo(): void {
+    const target = game.undoTarget;
+    if (target) guarded('undo', () => table.play({ kind: 'undo', target }));
+  }
+
+  const finish = (): void => guarded('finish', () => navigation.navigate('Finish', { gameId: game.id }));
+  const chips = <GameChips table={table} waiting={sync.waiting} />;
+  const menu = <IconButton icon="ellipsis-horizontal" label="Game menu" onPress={() => setDialog('menu')} />;
+  const header = (
+    <>
+      {!isFullscreen && (
+        <TopBar
+          title={game.name}
+          actions={
+            <Row>
+              {isLandscape && chips}
+              {menu}
+            </Row>
+          }
+        />
+      )}
+      {!isLandscape && <View style={styles.gutter}>{chips}</View>}
+      <ScrollView
+        style={{ maxHeight: height * MESSAGES_SHARE }}
+        contentContainerStyle={[styles.gutter, styles.messages]}
+      >
+        <Notices />
+        <SyncProblems logId={game.id} sync={sync} describe={(entry) => describeEntry(game, entry)} />
+        <GameStanding table={table} isBrief={isFullscreen} onOpen={setDialog} />
+      </ScrollView>
+    </>
+  );
+  const actions = (
+    <GameActions table={table} onUndo={undo} onFinish={finish} onOpen={setDialog}>
+      {isFullscreen && (
+        <>
+          <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
+          {menu}
+        </>
+      )}
+    </GameActions>
+  );
+
   return (
-    <Screen scroll header={<TopBar title={game.name} />}>
-      {game.columns.map((column) => (
-        <PlacingRow key={column.id} line={column} />
-      ))}
+    <Screen header={header} wide={isBare || isFullscreen} bare={isBare} flushBottom={isBare}>
+      <BoardGuardContext value={guard}>
+        <Board
+          // The registry pairs each board with the rules that make its detail.
+          game={game as Game<never>}
+          columns={table.columns}
+          myColumnId={table.myColumnId}
+          canScore={table.canScore}
+          play={table.play}
+          onColumnPress={setEditedId}
+          actions={actions}
+        />
+      </BoardGuardContext>
+      {edited && <ColumnDialog game={game} column={edited} onClose={() => setEditedId(undefined)} />}
+      <GameDialogs table={table} open={dialog} onOpen={setDialog} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: space.gutter },
+  messages: { gap: space.xs, paddingBottom: space.xs },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import type { GameTable } from '@/hooks/game/useGameTable';
+
+import { DealerMenu } from './DealerMenu';
+import { DeleteGameDialog } from './DeleteGameDialog';
+import { GameMenu } from './GameMenu';
+import { LateEntriesDialog } from './LateEntriesDialog';
+import { RemoveFromGroupDialog } from './RemoveFromGroupDialog';
+import { TakeOverDialog } from './TakeOverDialog';
+
+export type GameDialog = 'menu' | 'dealer' | 'broadcast' | 'move' | 'takeOver' | 'late' | 'remove' | 'delete';
+
+interface Props {
+  table: GameTable;
+  open: GameDialog | undefined;
+  onOpen(dialog: GameDialog | undefined): void;
+}
+
+export function GameDialogs({ table, open, onOpen }: Props): ReactElement {
+  const { game } = table;
+  const close = (): void => onOpen(undefined);
+  return (
+    <>
+      {open === 'menu' && <GameMenu table={table} onOpen={onOpen} onClose={close} />}
+      {open === 'dealer' && table.canScore && <DealerMenu table={table} onClose={close} />}
+      {open === 'takeOver' && <TakeOverDialog table={table} onClose={close} />}
+      {open === 'late' && table.isKeeper && <LateEntriesDialog table={table} onClose={close} />}
+      {open === 'remove' && <RemoveFromGroupDialog game={game} onClose={close} />}
+      {open === 'delete' && <DeleteGameDialog game={game} onClose={close} />}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { ordinal } from '@game-night/core';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { colors, fontSize, space } from '@/constants/theme';
+
+import { ScoreText } from './ScoreText';
+
+interface Props {
+  name: string;
+  total: number;
+  place: number | null;
+  isSpare: boolean;
+  isLeading: boolean;
+  width: number;
+  scale: number;
+}
+
+export const ColumnTotal = memo(function ColumnTotal(props: Props): ReactElement {
+  const { name, total, place, isSpare, isLeading, width, scale } = props;
+  const placing = isSpare ? '' : place === null ? 'unplaced' : ordinal(place);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${name}: total ${total}${placing && `, ${placing}`}`}
+      style={[styles.total, { width }]}
+    >
+      <ScoreText
+        text={String(total)}
+        width={width - space.gutter}
+        most={fontSize.title * scale}
+        color={isLeading ? colors.gold : undefined}
+      />
+      <AppText variant="caption" muted numberOfLines={1}>
+        {placing || ' '}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  total: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: space.xs },
+});

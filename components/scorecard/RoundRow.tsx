@@ -1,0 +1,82 @@
+import type { CellRef, Round } from '@game-night/core';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '@/constants/theme';
+import type { TypedScore } from '@/hooks/game/typedScore';
+
+import { ScoreCell } from './ScoreCell';
+
+/** What a cell needs of its column, without the total, which changes with every score. */
+export interface Lane {
+  id: string;
+  name: string;
+  color: string;
+}
+
+interface Props {
+  round: number;
+  scores: Round | undefined;
+  /** Empty for a round still to come, which is only ruled. */
+  lanes: readonly Lane[];
+  /** The ids of its flagged columns, joined by spaces so that an unchanged list compares equal. */
+  flagged: string;
+  selectedId: string | undefined;
+  typed: TypedScore;
+  top: number;
+  left: number;
+  height: number;
+  columnWidth: number;
+  scale: number;
+  onCellPress: ((cell: CellRef, isFlagged: boolean) => void) | undefined;
+}
+
+export const RoundRow = memo(function RoundRow(props: Props): ReactElement {
+  const {
+    round,
+    scores,
+    lanes,
+    flagged,
+    selectedId,
+    typed,
+    top,
+    left,
+    height,
+    columnWidth,
+    scale,
+    onCellPress,
+  } = props;
+  const flaggedIds = flagged.split(' ');
+  return (
+    <View style={[styles.row, { top, height, paddingLeft: left }]}>
+      {lanes.map(({ id, name, color }) => (
+        <ScoreCell
+          key={id}
+          columnId={id}
+          round={round}
+          name={name}
+          color={color}
+          value={scores?.cells.get(id)?.value}
+          isFlagged={flaggedIds.includes(id)}
+          typed={id === selectedId ? typed : undefined}
+          width={columnWidth}
+          scale={scale}
+          onPress={onCellPress}
+        />
+      ))}
+      <View style={styles.rule} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { position: 'absolute', left: 0, right: 0, flexDirection: 'row' },
+  rule: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.line,
+    pointerEvents: 'none',
+  },
+});
