@@ -65,4 +65,8 @@ export function entryOf<Kind extends string, Fields extends z.ZodRawShape>(
 }
 
 /** What the server adds to an entry when it stores one. */
-export const storedFields = z.object({ seq: countSchema, authorId: idSchema });
+export const storedFields = z.object({
+  seq: countSchema,
+  authorId: idSchema,
+  receivedAt: countSchema.optional(),
+});

@@ -7,8 +7,18 @@ export interface Stamped {
 }
 
 /** An entry in a log. It has no `seq` until the server has stored it. */
-export type Logged<Entry> = Entry & { authorId: string; seq?: number };
-export type Stored<Entry> = Entry & { authorId: string; seq: number };
+export type Logged<Entry> = Entry & { authorId: string; seq?: number; receivedAt?: number };
+export type Stored<Entry> = Logged<Entry> & { seq: number };
+
+/**
+ * How far a log has been read: the last entry's `seq`, id and `receivedAt`. After a restore the same entry
+ * can be sent again and land on the same `seq` behind different ones, which only the time tells apart.
+ */
+export interface LogCursor {
+  after: number;
+  afterId?: string;
+  afterReceivedAt?: number;
+}
 
 /** What an entry says, before the device stamps it. */
 export type Draft<Entry> = Entry extends unknown ? Omit<Entry, keyof typeof entryFields> : never;

@@ -35,6 +35,10 @@ export class Games {
   async resume(): Promise<void> {
     const { ids, orphans } = listJournals(this.disk, GAME_FOLDER);
     await this.disk.remove(orphans);
+    // A crash can store a new game's summary but not the game.
+    for (const [id, row] of this.index.rows) {
+      if (row.serverHead === undefined && !this.isHeld(id)) this.index.set(id, undefined);
+    }
     const isUnfinished = (id: string): boolean =>
       isJournalPending(this.disk, `${GAME_FOLDER}/${id}`) || !this.index.rows.has(id);
     // One log that storage will not give up must not stop the app.

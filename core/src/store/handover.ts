@@ -18,7 +18,9 @@ async function copyInto<Entry extends Stamped, Info>(
 ): Promise<void> {
   const records = entries
     .filter((entry) => !target.entries.has(entry.id))
-    .map((entry) => ({ entry: { ...entry, authorId: library.user.id, seq: undefined, term: undefined } }));
+    .map((entry) => ({
+      entry: { ...entry, authorId: library.user.id, seq: undefined, receivedAt: undefined, term: undefined },
+    }));
   const saved = target.record(target.state.info ? records : [{ state: { info } }, ...records]);
   if (!(await library.announce(target.id, saved))) {
     throw new Refusal('unavailable', 'This device’s storage is full. Free some space and try again.');

@@ -1,4 +1,4 @@
-import type { Logged, Stamped, Stored } from '../model/log';
+import type { LogCursor, Logged, Stamped, Stored } from '../model/log';
 import type { Journal } from './journal';
 import type { LogRecord, LogState } from './logRecords';
 import { Signal } from './watchable';
@@ -24,7 +24,7 @@ export abstract class Log<Entry extends Stamped, Info> {
   readonly unsent = new Map<string, Logged<Entry>>();
   readonly refused = new Map<string, RefusedEntry<Entry>>();
   state: LogState<Info> = {};
-  cursor: { after: number; afterId?: string } = { after: 0 };
+  cursor: LogCursor = { after: 0 };
   newestStamp = 0;
   isLoaded = false;
   /** Its stored data could not be read, and was set aside. */
@@ -81,7 +81,9 @@ export abstract class Log<Entry extends Stamped, Info> {
     const fresh = stored.filter((entry) => entry.seq > this.cursor.after);
     if (fresh.some((entry, index) => entry.seq !== this.cursor.after + 1 + index)) return false;
     const isOwn = ({ id, authorId }: Stored<Entry>): boolean => this.unsent.get(id)?.authorId === authorId;
-    const records = fresh.map((entry) => (isOwn(entry) ? { ack: entry.id, seq: entry.seq } : { entry }));
+    const records = fresh.map((entry) =>
+      isOwn(entry) ? { ack: entry.id, seq: entry.seq, at: entry.receivedAt } : { entry },
+    );
     if (records.length > 0) void this.record(records);
     return true;
   }
@@ -118,7 +120,7 @@ export abstract class Log<Entry extends Stamped, Info> {
     else if ('refuse' in record) this.setAside(record.refuse, record.reason);
     else {
       const entry = this.unsent.get(record.ack);
-      this.put(entry && { ...entry, seq: record.seq });
+      this.put(entry && { ...entry, seq: record.seq, receivedAt: record.at });
     }
   }
 
@@ -131,7 +133,7 @@ export abstract class Log<Entry extends Stamped, Info> {
       this.unsent.set(entry.id, entry);
     } else {
       this.unsent.delete(entry.id);
-      this.cursor = { after: entry.seq, afterId: entry.id };
+      this.cursor = { after: entry.seq, afterId: entry.id, afterReceivedAt: entry.receivedAt };
     }
     this.noticed(entry);
   }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { countSchema, idSchema } from '../model/fields';
+import { countSchema, idSchema, storedFields } from '../model/fields';
 import type { Logged, Stamped } from '../model/log';
 import type { RecordCodec } from './journal';
 
@@ -18,7 +18,7 @@ export interface LogState<Info> {
 /** What a device notes about a log. An entry and its being unsent are one record. */
 export type LogRecord<Entry, Info> =
   | { entry: Logged<Entry> }
-  | { ack: string; seq: number }
+  | { ack: string; seq: number; at?: number }
   | { refuse: string; reason: string }
   | { retry: string }
   | { discard: string }
@@ -29,14 +29,14 @@ export type LogRecord<Entry, Info> =
 /** Left out of a stored entry when they repeat the entry before it. */
 const INHERITED = ['kind', 'deviceId', 'authorId'] as const;
 
-const loggedFields = z.object({ authorId: idSchema, seq: countSchema.optional() });
+const loggedFields = storedFields.partial({ seq: true });
 
 export function logRecordCodec<Entry extends Stamped, Info>(
   entrySchema: z.ZodType<Entry>,
   infoSchema: z.ZodType<Info>,
 ): RecordCodec<LogRecord<Entry, Info>> {
   const noteSchema = z.union([
-    z.object({ ack: idSchema, seq: countSchema }),
+    z.object({ ack: idSchema, seq: countSchema, at: countSchema.optional() }),
     z.object({ refuse: idSchema, reason: z.string() }),
     z.object({ retry: idSchema }),
     z.object({ discard: idSchema }),

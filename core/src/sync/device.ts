@@ -1,5 +1,6 @@
 import { apiClient, type Call, readServerAddress, type Transport } from '../api/client';
 import type { RouteInput, RouteName, RouteReply } from '../api/routes';
+import type { Cancel } from '../live/channel';
 import { GUEST_ID, type Profile, profileSchema, type User } from '../model/account';
 import { parseOrRefuse, Refusal } from '../model/refusal';
 import { Disk, Saver } from '../store/disk';
@@ -36,6 +37,8 @@ export interface DeviceState {
   offersGuestData: boolean;
 }
 
+const MOVE_RETRY_MS = 5_000;
+
 export const SIGN_IN_TO_SHARE = 'Sign in to share live';
 
 /** The app's root: who is using the device, their library, and its link to the server. */
@@ -49,6 +52,7 @@ export class Device {
     offersGuestData: this.record.guestData === 'offered',
   }));
   private syncer: Syncer | undefined;
+  private cancelMoveRetry: Cancel | undefined;
   private readonly saver: Saver;
   private transition: Promise<unknown> = Promise.resolve();
 
@@ -76,8 +80,7 @@ export class Device {
       const owner = accountPrefix(record.account);
       if (secret?.startsWith(owner)) device.connect(record.account, secret.slice(owner.length));
     }
-    if (record.guestData === 'moving')
-      device.answerGuestData(true).catch((error: Error) => library.notify(error.message));
+    void device.resumeGuestMove();
     return device;
   }
 
@@ -156,14 +159,9 @@ export class Device {
     await this.update({ server: typed === null ? null : readServerAddress(typed) });
   }
 
-  answerGuestData(isAdded: boolean): Promise<void> {
-    return this.inTurn(async () => {
-      if (isAdded && this.record.account) {
-        await this.update({ guestData: 'moving' });
-        await this.withGuestLibrary((guest) => adoptGuestData(guest, this.library));
-      }
-      await this.update({ guestData: null });
-    });
+  async answerGuestData(isAdded: boolean): Promise<void> {
+    await this.update({ guestData: isAdded && this.record.account ? 'moving' : null });
+    await this.resumeGuestMove();
   }
 
   /** The network or the foreground is back. */
@@ -176,8 +174,23 @@ export class Device {
   }
 
   async close(): Promise<void> {
+    this.cancelMoveRetry?.();
     this.disconnect();
     await Promise.all([this.library.close(), this.disk.close()]);
+  }
+
+  /** A move that storage cuts short is tried again until it is whole. */
+  private resumeGuestMove(): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.record.guestData !== 'moving') return;
+      try {
+        await this.withGuestLibrary((guest) => adoptGuestData(guest, this.library));
+        await this.update({ guestData: null });
+      } catch {
+        this.library.notify('Some guest games could not be stored in your account yet. Free some space.');
+        this.cancelMoveRetry = this.platform.clock.after(MOVE_RETRY_MS, () => void this.resumeGuestMove());
+      }
+    });
   }
 
   private enter(server: string, { token, user }: RouteReply<'logIn'>): Promise<void> {

@@ -1,6 +1,6 @@
 import { unreachable } from '../api/client';
 import { LIMITS } from '../model/limits';
-import type { Stamped, Stored } from '../model/log';
+import type { LogCursor, Stamped, Stored } from '../model/log';
 import { Refusal } from '../model/refusal';
 import type { Log } from '../store/log';
 
@@ -14,7 +14,7 @@ export interface LogPage<Entry, Info> {
 /** The two calls that a game or a group offers for its log. */
 export interface LogEndpoint<Entry, Info> {
   push(entries: Entry[]): Promise<unknown>;
-  pull(query: { after: number; afterId?: string; limit: number }): Promise<LogPage<Entry, Info>>;
+  pull(query: LogCursor & { limit: number }): Promise<LogPage<Entry, Info>>;
 }
 
 const PAGE_ENTRIES = 2_000;
