@@ -26,6 +26,8 @@ export class GameLog extends Log<GameEntry, GameInfo> {
   watchers = 0;
   /** Set once it is deleted or out of reach. */
   gone: { replacedBy?: string } | undefined;
+  /** Its lane has compared it with the server's, and nothing has cast doubt on that since. */
+  isChecked = false;
   private built: GameReplay | undefined;
 
   constructor(
@@ -69,6 +71,12 @@ export class GameLog extends Log<GameEntry, GameInfo> {
   get isOwnWork(): boolean {
     const held = [...this.entries.values(), ...this.sync.refused.map(({ entry }) => entry)];
     return held.some((entry) => entry.authorId === this.userId && entry.kind !== 'claim');
+  }
+
+  /** Keeps it pending, through a restart too, until its lane has checked it. */
+  doubt(): Promise<boolean> {
+    this.isChecked = false;
+    return this.record([]);
   }
 
   private get emptyPhase(): GameView['phase'] {

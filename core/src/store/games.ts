@@ -36,9 +36,7 @@ export class Games {
     const { ids, orphans } = listJournals(this.disk, GAME_FOLDER);
     await this.disk.remove(orphans);
     // A crash can store a new game's summary but not the game.
-    for (const [id, row] of this.index.rows) {
-      if (row.serverHead === undefined && !this.isHeld(id)) this.index.set(id, undefined);
-    }
+    this.dropUnconfirmed();
     const isUnfinished = (id: string): boolean =>
       isJournalPending(this.disk, `${GAME_FOLDER}/${id}`) || !this.index.rows.has(id);
     // One log that storage will not give up must not stop the app.
@@ -81,6 +79,14 @@ export class Games {
     return [...this.index.rows].filter(([, row]) => row.summary.groupId === groupId).map(([id]) => id);
   }
 
+  /** Drops the summaries, of one group or of all, that neither a log here nor the server's changes back. */
+  dropUnconfirmed(groupId?: string | null): void {
+    for (const [id, { summary, serverHead }] of this.index.rows) {
+      const isInScope = groupId === undefined || summary.groupId === groupId;
+      if (serverHead === undefined && isInScope && !this.isHeld(id)) this.index.set(id, undefined);
+    }
+  }
+
   /** Takes in the server's summary, unless this device knows more. */
   receiveSummary(summary: GameSummary): void {
     this.index.set(summary.id, { summary, serverHead: summary.head });
@@ -117,7 +123,7 @@ export class Games {
     await Promise.all(settled.map((log) => log.journal.setPending(false)));
   }
 
-  private settleSoon(log: GameLog): void {
+  settleSoon(log: GameLog): void {
     this.unsettled.add(log);
     this.cancelSettle?.();
     this.cancelSettle = this.clock.after(SETTLE_MS, () => void this.settle());
@@ -138,7 +144,7 @@ export class Games {
   private isAtRest(log: GameLog): boolean {
     if (log.isRemoved) return false;
     if (this.userId === GUEST_ID) return true;
-    if (log.owesServer || log.refused.size > 0) return false;
+    if (!log.isChecked || log.owesServer || log.refused.size > 0) return false;
     const row = this.index.rows.get(log.id);
     const isReported = row?.summary.status === 'finished' && row.serverHead === log.cursor.after;
     return isReported || ![...log.entries.values()].some((entry) => entry.authorId === this.userId);

@@ -69,7 +69,10 @@ async function answerRefusal(context: SyncContext, log: GameLog, refusal: Refusa
   if (info?.groupId && (isOutOfReach || refusal.code === 'not_found')) await lanes.finish(info.groupId);
   if (log.gone) return;
   const holdsUnsent = log.unsent.size > 0 || log.refused.size > 0;
-  if (!isOutOfReach || (refusal.code === 'deleted' && holdsUnsent)) return log.park(refusal.message);
+  if (!isOutOfReach || (refusal.code === 'deleted' && holdsUnsent)) {
+    if (info) void log.doubt();
+    return log.park(refusal.message);
+  }
   if (await releaseGame(library, log, holdsUnsent)) {
     library.notify('A game that you were scoring left its group. You keep a copy of it.');
   }
@@ -83,6 +86,8 @@ export async function syncGame(context: SyncContext, id: string): Promise<void> 
   try {
     await send(context, log);
     log.park(undefined);
+    log.isChecked = true;
+    context.library.games.settleSoon(log);
   } catch (error) {
     if (log.gone) return;
     if (!isFinalRefusal(error)) throw error;

@@ -15,7 +15,7 @@ async function distrustGames({ library, lanes }: SyncContext, groupId: string | 
     const row = games.index.rows.get(id);
     games.index.set(id, row && games.isHeld(id) ? { summary: row.summary } : undefined);
     if (!games.isHeld(id)) continue;
-    await (await games.load(id)).record([]);
+    await (await games.load(id)).doubt();
     lanes.kick(id);
   }
 }
@@ -45,11 +45,12 @@ async function readChanges(context: SyncContext, id: string): Promise<void> {
       const isCurrent =
         summary && log?.cursor.after === summary.head && log.info?.groupId === summary.groupId;
       const isWanted = games.isHeld(gameId) || (log?.watchers ?? 0) > 0;
-      if (isWanted && (summary || wasHere) && (!isCurrent || log.owesServer)) {
-        await (await games.load(gameId)).record([]);
+      if (isWanted && (summary || wasHere) && (!isCurrent || !log.isChecked)) {
+        if (games.isHeld(gameId)) await (await games.load(gameId)).doubt();
         lanes.kick(gameId);
       }
     }
+    if (!page.more) games.dropUnconfirmed(groupId);
     index.cursors.set(id, page.cursor);
     await index.commit();
     more = page.more;
