@@ -1,6 +1,9 @@
 import type { Column, Draft, Game, GameEntry } from '@game-night/core';
 import type { ReactNode } from 'react';
 
+/** Writes the drafts as one undo step, with a haptic. */
+export type Play = (...drafts: Draft<GameEntry>[]) => void;
+
 /** What the Game screen hands to whichever board draws the game. */
 export interface BoardProps<Detail> {
   game: Game<Detail>;
@@ -9,8 +12,7 @@ export interface BoardProps<Detail> {
   myColumnId: string | undefined;
   /** False for a follower, who sees the same board without controls. */
   canScore: boolean;
-  /** Writes the drafts as one undo step, with a haptic. */
-  play(...drafts: Draft<GameEntry>[]): void;
+  play: Play;
   /** Opens naming and claiming. */
   onColumnPress(columnId: string): void;
   /** The Undo, Broadcast and Finish row, which the board places. */

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { colors, radius, size, space } from '@/constants/theme';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  label: string;
+  /** Drawn in place of the label. */
+  icon?: IconName;
+  /** A word under the label. */
+  caption?: string;
+  tone?: keyof typeof tones;
+  /** How many keys wide it is. */
+  span?: number;
+}
+
+const TALL_SCREEN = 740;
+const MAX_FONT_SCALE = 1.3;
+
+export function PadKey({
+  label,
+  icon,
+  caption,
+  tone = 'plain',
+  span = 1,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const isTall = useWindowDimensions().height >= TALL_SCREEN;
+  const ink = tone === 'chosen' ? colors.textOnLight : colors.text;
+  const text = { color: ink, center: true, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const width = { flexGrow: span, flexBasis: (span - 1) * space.xs };
+  return (
+    <Touchable
+      aria-label={caption ? `${label}, ${caption}` : label}
+      style={[styles.key, width, isTall && styles.tall, tones[tone], style]}
+      {...rest}
+    >
+      {icon ? (
+        <Icon name={icon} color={ink} />
+      ) : (
+        <AppText variant={/^\d+$/.test(label) ? 'heading' : 'label'} {...text}>
+          {label}
+        </AppText>
+      )}
+      {!!caption && (
+        <AppText variant="caption" {...text}>
+          {caption}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const tones = StyleSheet.create({
+  plain: { backgroundColor: colors.tint },
+  chosen: { backgroundColor: colors.white },
+  action: { backgroundColor: colors.action },
+  danger: { backgroundColor: colors.destructive },
+});
+
+const styles = StyleSheet.create({
+  key: {
+    minHeight: size.touch,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+  },
+  tall: { minHeight: size.touch + space.md },
+});
