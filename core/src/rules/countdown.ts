@@ -15,7 +15,7 @@ interface CountdownState {
 
 const HIGHEST_CHECKOUT = 170;
 /** Below the highest checkout, yet no three darts that end on a double make them. */
-const NO_CHECKOUT = [159, 162, 163, 165, 166, 168, 169];
+const NO_CHECKOUT = [1, 159, 162, 163, 165, 166, 168, 169];
 
 function sumOf(darts: readonly Dart[]): number {
   return darts.reduce((sum, { segment, multiplier }) => sum + segment * multiplier, 0);

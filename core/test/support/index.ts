@@ -1,1 +1,2 @@
+export * from './moves';
 export * from './testGame';
