@@ -43,6 +43,7 @@ const queryCount = z.coerce.number<number>().int().min(0);
 const cursorQuery = z.object({
   after: queryCount.optional(),
   afterId: idSchema.optional(),
+  afterReceivedAt: queryCount.optional(),
   limit: queryCount.min(1).optional(),
 });
 

@@ -1,0 +1,123 @@
+import {
+  checkColumnLimit,
+  type GameEntry,
+  moveSchema,
+  Refusal,
+  summarize,
+  type User,
+} from '@game-night/core';
+import { endBroadcast, endOrphanedBroadcasts, renewBroadcast } from './broadcasts';
+import { postToClaimers } from './codeClaims';
+import { postSummary } from './feed';
+import { type GameRecord, mayKeep, replayOfGame } from './games';
+import { deleteLog, insertEntries, serverStamp, withoutRepeats } from './logs';
+import type { Writer } from './store';
+
+// Each function here takes a game whose log the transaction has locked.
+
+const MOVES = new Set<string>(moveSchema.options.map((move) => move.shape.kind.value));
+
+export const MAY_NOT_TAKE_OVER =
+  "Only the game's creator, the group's owner or someone seated in the game can take over scoring.";
+
+/** Posts the game's summary to all who keep one. */
+export async function announceGame(writer: Writer, game: GameRecord): Promise<void> {
+  const summary = summarize((await replayOfGame(writer, game)).game());
+  const finished = summary.status === 'finished' ? 1 : 0;
+  if (finished !== game.finished) {
+    game.finished = finished;
+    await writer.db.updateTable('games').set({ finished }).where('id', '=', game.id).execute();
+  }
+  await postSummary(writer, game.homeId, game.id, summary);
+  await postToClaimers(writer, game, summary);
+}
+
+async function checkEntries(
+  writer: Writer,
+  game: GameRecord,
+  authorId: string,
+  entries: readonly GameEntry[],
+): Promise<void> {
+  const replay = await replayOfGame(writer, game);
+  const begun = new Set<number>();
+  for (const { id, kind, term = 0 } of entries) {
+    if (kind === 'claim') continue;
+    const keeperId = begun.has(term) ? authorId : replay.keeperOfTerm(term);
+    if (kind === 'takeover') {
+      if (keeperId !== undefined) throw new Refusal('conflict', 'That term has already begun.', id);
+      begun.add(term);
+    } else if (keeperId !== authorId) {
+      throw new Refusal('not_keeper', 'Someone else keeps this score. Take over scoring first.', id);
+    }
+  }
+  checkColumnLimit(() => replay.game(), entries);
+}
+
+/** Stores the entries that the game lacks. `isLive` says that a lone entry was tapped just now. */
+export async function appendToGame(
+  writer: Writer,
+  game: GameRecord,
+  authorId: string,
+  given: readonly GameEntry[],
+  isLive = false,
+): Promise<void> {
+  const entries = await withoutRepeats(writer, game.id, authorId, given);
+  if (entries.length === 0) return;
+  const store = async (part: readonly GameEntry[]): Promise<void> => {
+    await checkEntries(writer, game, authorId, part);
+    await insertEntries(writer, game, authorId, part, isLive && given.length === 1);
+  };
+
+  // What comes before a take-over goes in first, since it may be the claim that seats its author.
+  const takeover = entries.find(({ kind }) => kind === 'takeover');
+  const cut = takeover ? entries.indexOf(takeover) : entries.length;
+  await store(entries.slice(0, cut));
+  if (takeover) {
+    if (!(await mayKeep(writer, game, authorId)))
+      throw new Refusal('not_keeper', MAY_NOT_TAKE_OVER, takeover.id);
+    await store(entries.slice(cut));
+  }
+
+  const wasFinished = game.finished;
+  if (wasFinished || entries.some(({ kind }) => !MOVES.has(kind))) await announceGame(writer, game);
+  if (!wasFinished || !game.finished) await renewBroadcast(writer, game);
+}
+
+export async function claimFor(
+  writer: Writer,
+  game: GameRecord,
+  user: User,
+  columnId: string | null,
+): Promise<void> {
+  const { columns } = (await replayOfGame(writer, game)).game();
+  const held = columns.find(({ claimedBy }) => claimedBy === user.id);
+  if ((held?.id ?? null) === columnId) return;
+  if (columnId !== null) {
+    const wanted = columns.find(({ id }) => id === columnId);
+    if (!wanted) throw new Refusal('conflict', 'That column is not in this game.');
+    if (wanted.claimedBy !== null) throw new Refusal('conflict', 'Someone else has claimed that column.');
+  }
+  await appendToGame(writer, game, user.id, [
+    { ...serverStamp(writer, game), kind: 'claim', columnId, label: user.displayName, color: user.color },
+  ]);
+}
+
+export async function rehomeGame(writer: Writer, game: GameRecord, homeId: string): Promise<void> {
+  if (homeId === game.homeId) return;
+  await writer.db.updateTable('games').set({ homeId }).where('id', '=', game.id).execute();
+  writer.notify({ type: 'readersChanged', logId: game.id });
+  writer.notify({ type: 'logChanged', logId: game.id });
+  writer.notify({ type: 'rosterChanged', groupId: game.homeId });
+  await postSummary(writer, game.homeId, game.id, null);
+  await announceGame(writer, { ...game, homeId });
+  await endOrphanedBroadcasts(writer, homeId);
+}
+
+export async function eraseGame(writer: Writer, game: Pick<GameRecord, 'id' | 'homeId'>): Promise<void> {
+  await deleteLog(writer, game.id);
+  await endBroadcast(writer, game.id);
+  await postSummary(writer, game.homeId, game.id, null);
+  await postToClaimers(writer, game, null);
+  await writer.db.deleteFrom('codeClaims').where('gameId', '=', game.id).execute();
+  await writer.db.deleteFrom('games').where('id', '=', game.id).execute();
+}

@@ -1,0 +1,157 @@
+import { formatNumber, isShelfId, isStampAllowed, LIMITS, nextStamp, Refusal } from '@game-night/core';
+import type { Entry, StoredEntry } from '../db/notices';
+import type { LogKind, LogRow } from '../db/schema';
+import { selectEntries } from './logCache';
+import type { Reader, Writer } from './store';
+import { newId } from './tokens';
+
+/** A log is read whole, so it has to fit in memory. 50,000 usual entries take a quarter of this. */
+export const LOG_SIZE_LIMIT = 32_000_000;
+
+export interface Cursor {
+  after?: number;
+  afterId?: string;
+  afterReceivedAt?: number;
+  limit?: number;
+}
+
+export interface LogPage<Stored> {
+  entries: Stored[];
+  head: number;
+  reset: boolean;
+}
+
+/** Holds off every other writer of this log, on any node, until the transaction ends. Read after it. */
+export async function lockLog({ db, locksRows }: Writer, id: string): Promise<void> {
+  if (locksRows) await db.selectFrom('logs').select('id').where('id', '=', id).forUpdate().execute();
+}
+
+export function findLog({ db }: Reader, id: string): Promise<LogRow | undefined> {
+  return db.selectFrom('logs').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export function deletedRefusal(kind: LogKind): Refusal {
+  return new Refusal('deleted', `That ${kind} was deleted.`);
+}
+
+export async function absenceOf(reader: Reader, kind: LogKind, id: string): Promise<Refusal> {
+  const log = await findLog(reader, id);
+  if (log?.kind === kind && log.deleted) return deletedRefusal(kind);
+  return new Refusal('not_found', `There is no ${kind} with that id.`);
+}
+
+export function idTaken(): Refusal {
+  return new Refusal('id_taken', 'That id is already in use.');
+}
+
+/** Whether a log of this kind already has the id. Refuses an id that no new one could have. */
+export async function isCreated(reader: Reader, kind: LogKind, id: string): Promise<boolean> {
+  if (isShelfId(id)) throw new Refusal('invalid', 'Ids that start with "shelf-" are reserved.');
+  const log = await findLog(reader, id);
+  if (log?.deleted) throw deletedRefusal(log.kind);
+  if (log && log.kind !== kind) throw idTaken();
+  return log !== undefined;
+}
+
+export async function insertLog({ db }: Writer, kind: LogKind, id: string): Promise<void> {
+  const log: LogRow = { id, kind, head: 0, headId: null, newestStamp: 0, size: 0, deleted: 0 };
+  await db.insertInto('logs').values(log).execute();
+}
+
+export async function deleteLog(writer: Writer, id: string): Promise<void> {
+  const emptied = { head: 0, headId: null, newestStamp: 0, size: 0, deleted: 1 } as const;
+  await writer.db.updateTable('logs').set(emptied).where('id', '=', id).execute();
+  await writer.db.deleteFrom('entries').where('logId', '=', id).execute();
+  writer.logs.forget(id);
+  writer.notify({ type: 'readersChanged', logId: id });
+}
+
+export async function readLog<Stored extends StoredEntry>(
+  { db }: Reader,
+  { id, head }: LogRow,
+  { after = 0, afterId, afterReceivedAt, limit = head }: Cursor,
+): Promise<LogPage<Stored>> {
+  const isChecked = after > 0 && afterId !== undefined;
+  const [last] = isChecked ? await selectEntries(db, id, after - 1, after) : [];
+  const isResent = afterReceivedAt !== undefined && last?.receivedAt !== afterReceivedAt;
+  const reset = isChecked && (last?.id !== afterId || isResent);
+  const from = reset ? 0 : after;
+  const entries = await selectEntries(db, id, from, Math.min(from + limit, head));
+  return { entries: entries as Stored[], head, reset };
+}
+
+/** The entries that the log lacks, each once. */
+export async function withoutRepeats<Given extends Entry>(
+  { db }: Reader,
+  logId: string,
+  authorId: string,
+  entries: readonly Given[],
+): Promise<Given[]> {
+  if (entries.length === 0) return [];
+  const ids = entries.map(({ id }) => id);
+  const stored = await db
+    .selectFrom('entries')
+    .select(['id', 'authorId'])
+    .where('logId', '=', logId)
+    .where('id', 'in', ids)
+    .execute();
+  const foreign = stored.find((row) => row.authorId !== authorId);
+  if (foreign) throw new Refusal('id_taken', "Someone else's entry has that id.", foreign.id);
+  const seen = new Set(stored.map(({ id }) => id));
+  return entries.filter(({ id }) => !seen.has(id) && seen.add(id));
+}
+
+/** The fields of an entry that the server writes on someone's behalf. */
+export function serverStamp(writer: Writer, log: LogRow): Pick<Entry, 'id' | 'updatedAt' | 'deviceId'> {
+  return { id: newId(writer.random), updatedAt: nextStamp(writer.now, log.newestStamp), deviceId: 'server' };
+}
+
+function extend(log: LogRow, entry: Entry, size: number): void {
+  const refusal = (message: string): Refusal => new Refusal('over_limit', message, entry.id);
+  if (!isStampAllowed(entry.updatedAt, log.newestStamp)) {
+    throw refusal('An entry cannot be dated after the year 2199.');
+  }
+  if (log.head >= LIMITS.logEntries) {
+    throw refusal(`A ${log.kind} holds at most ${formatNumber(LIMITS.logEntries)} entries.`);
+  }
+  if (log.size + size > LOG_SIZE_LIMIT) {
+    throw refusal(`A ${log.kind} holds at most ${LOG_SIZE_LIMIT / 1_000_000} MB of entries.`);
+  }
+  log.head += 1;
+  log.headId = entry.id;
+  log.newestStamp = Math.max(log.newestStamp, entry.updatedAt);
+  log.size += size;
+}
+
+/** Adds entries to a locked log, and brings the given row up to date. */
+export async function insertEntries(
+  writer: Writer,
+  log: LogRow,
+  authorId: string,
+  given: readonly Entry[],
+  isFresh = false,
+): Promise<void> {
+  if (given.length === 0) return;
+  const { id: logId, head: after } = log;
+  const entries = given.map((entry, index) => ({
+    ...entry,
+    seq: after + index + 1,
+    authorId,
+    receivedAt: writer.now,
+  }));
+  const rows = entries.map((entry) => {
+    const body = JSON.stringify(entry);
+    extend(log, entry, body.length);
+    return { logId, seq: entry.seq, id: entry.id, authorId, body };
+  });
+  const { head, headId, newestStamp, size } = log;
+  writer.logs.wrote(logId);
+  await writer.db.insertInto('entries').values(rows).execute();
+  await writer.db
+    .updateTable('logs')
+    .set({ head, headId, newestStamp, size })
+    .where('id', '=', logId)
+    .execute();
+  const freshId = isFresh ? entries[0]?.id : undefined;
+  writer.notify({ type: 'entries', logId, after, count: entries.length, entries, freshId });
+}

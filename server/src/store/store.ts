@@ -1,0 +1,72 @@
+import { type Clock, Refusal } from '@game-night/core';
+import type { Database } from '../db/database';
+import type { Notice } from '../db/notices';
+import type { Db } from '../db/schema';
+import { LogCache, type LogView } from './logCache';
+import type { RandomBytes } from './tokens';
+
+export type ServerClock = Pick<Clock, 'now' | 'after'>;
+
+export interface Reader {
+  db: Db;
+  now: number;
+  logs: LogView;
+}
+
+export interface Writer extends Reader {
+  locksRows: boolean;
+  random: RandomBytes;
+  /** Reaches the sockets if this transaction commits. */
+  notify(notice: Notice): void;
+}
+
+export interface StoreOptions {
+  database: Database;
+  clock: ServerClock;
+  random: RandomBytes;
+  reportError(error: unknown): void;
+}
+
+/** Runs work against the database, and turns a failure there into a refusal that clients retry. */
+export class Store {
+  private readonly cache = new LogCache();
+
+  constructor(private readonly options: StoreOptions) {}
+
+  read<T>(work: (reader: Reader) => Promise<T>): Promise<T> {
+    return this.options.database.read((db) => work(this.readerFor(db))).catch(this.refuse);
+  }
+
+  async write<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
+    const { database, random } = this.options;
+    try {
+      const { result, logs } = await database.write(async (db, notices) => {
+        const notify = (notice: Notice): void => void notices.push(notice);
+        const writer = { ...this.readerFor(db), locksRows: database.locksRows, random, notify };
+        return { result: await work(writer), logs: writer.logs };
+      });
+      logs.committed();
+      return result;
+    } catch (error) {
+      // Writes that share a commit see each other's entries, and may have cached ones that are now lost.
+      if (!(error instanceof Refusal)) this.cache.clear();
+      return this.refuse(error);
+    }
+  }
+
+  /** A write whose deletions must leave no trace. */
+  async erase(work: (writer: Writer) => Promise<void>): Promise<void> {
+    await this.write(work);
+    await this.options.database.scrub().catch(this.options.reportError);
+  }
+
+  private readerFor(db: Db): Reader {
+    return { db, now: Math.floor(this.options.clock.now()), logs: this.cache.viewFor(db) };
+  }
+
+  private readonly refuse = (error: unknown): never => {
+    if (error instanceof Refusal) throw error;
+    this.options.reportError(error);
+    throw new Refusal('unavailable', 'The server cannot use its database just now. Try again shortly.');
+  };
+}
