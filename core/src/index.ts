@@ -7,6 +7,7 @@ export * from './model';
 export * from './night';
 export * from './rules';
 export * from './scorecard';
+export * from './setup';
 export * from './stats';
 export * from './store';
 export * from './sync';

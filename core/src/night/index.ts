@@ -1,4 +1,3 @@
-export * from '../setup';
 export * from './actions';
 export * from './playlists';
 export * from './progress';
