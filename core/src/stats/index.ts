@@ -1,2 +1,4 @@
 export * from './playerStats';
 export * from './results';
+export * from './rivalry';
+export * from './standings';

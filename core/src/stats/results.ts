@@ -34,8 +34,12 @@ export interface GameResult {
 /** The roster of a game's group, or of the reader's shelf for null. */
 export type RosterOf = (groupId: string | null) => Roster | undefined;
 
+export function personKeyOfUser(userId: string): string {
+  return `user:${userId}`;
+}
+
 export function personOf({ id, linkedUserId, groupId, name, color }: Player): Person {
-  const key = linkedUserId ? `user:${linkedUserId}` : `player:${groupId}:${id}`;
+  const key = linkedUserId ? personKeyOfUser(linkedUserId) : `player:${groupId}:${id}`;
   return { key, playerId: id, userId: linkedUserId, name, color };
 }
 
