@@ -1,5 +1,5 @@
 import type { DetailOf, RulesKey } from '@game-night/core';
-import type { ComponentType } from 'react';
+import type { FunctionComponent } from 'react';
 
 import { ScorecardBoard } from '@/components/scorecard/ScorecardBoard';
 
@@ -14,7 +14,7 @@ import { SidesBoard } from './sides/SidesBoard';
 import type { BoardProps } from './types';
 
 interface BoardEntry<Detail> {
-  Board: ComponentType<BoardProps<Detail>>;
+  Board: FunctionComponent<BoardProps<Detail>>;
   fullscreenInLandscape?: boolean;
 }
 
