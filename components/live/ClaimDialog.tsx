@@ -31,7 +31,7 @@ export function ClaimDialog({ column, watched, onClose }: Props): ReactElement {
     <Button
       grow
       variant={isHeld || isTaken ? 'soft' : 'action'}
-      label={isHeld ? 'This isn’t me' : 'This is me'}
+      label={isHeld ? 'This is not me' : 'This is me'}
       busy={claim.isPending}
       onPress={() => claim.mutate(isHeld ? null : column, { onSuccess: onClose })}
     />
