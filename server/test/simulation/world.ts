@@ -81,6 +81,7 @@ export class World {
   }
 
   endSessions(person?: Person): void {
+    for (const phone of this.phones) phone.network.severSockets();
     this.database.file
       .prepare('delete from sessions where userId = coalesce(?, userId)')
       .run(person?.id ?? null);

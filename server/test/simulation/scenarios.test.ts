@@ -1,0 +1,225 @@
+import {
+  createGroup,
+  finishGame,
+  type Library,
+  LIMITS,
+  QUICK_SETUP,
+  seatOf,
+  startGame,
+} from '@game-night/core';
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+
+import type { Phone } from './phone';
+import { World } from './world';
+
+let world: World;
+let ana: Phone, ben: Phone, guest: Phone;
+let groupId: string;
+
+const libraryOf = (phone: Phone): Library => phone.library!;
+const viewOn = (phone: Phone, id: string) => libraryOf(phone).games.log(id).view.get();
+const totalsOn = (phone: Phone, id: string) => viewOn(phone, id).game?.columns.map(({ total }) => total);
+const wait = (milliseconds = 1_500) => world.clock.advance(milliseconds);
+
+async function settled<Result>(action: Promise<Result>): Promise<Result> {
+  action.catch(() => undefined);
+  await wait();
+  return action;
+}
+
+function score(phone: Phone, id: string, column: number, round: number, value: number) {
+  const columnId = viewOn(phone, id).game!.columns[column].id;
+  return libraryOf(phone).appendGame(id, [{ kind: 'score', columnId, round, value }]);
+}
+
+function goOffline({ network }: Phone) {
+  network.isDown = true;
+  network.silenceSockets();
+}
+
+function goOnline(phone: Phone) {
+  phone.network.isDown = false;
+  phone.device!.wake();
+}
+
+/** A group game with Ana and Ben seated, open on both phones. */
+async function startShared(keeper = ana) {
+  const seats = libraryOf(keeper)
+    .rosterOf(groupId)!
+    .players.map((player) => seatOf([player]));
+  const id = startGame(libraryOf(keeper), { gameType: null, groupId, seats });
+  await wait();
+  for (const phone of [ana, ben]) phone.show(id);
+  await wait();
+  return id;
+}
+
+beforeEach(async () => {
+  world = new World(1, false);
+  await world.start();
+  [ana, ben, , guest] = world.phones;
+  await settled(Promise.all([ana.signIn(), ben.signIn()]));
+  groupId = createGroup(libraryOf(ana), 'Friday Table');
+  await wait();
+  const inviteToken = libraryOf(ana).groups.get().get(groupId)!.group.inviteToken!;
+  await settled(ben.device!.online(null, 'joinGroup', { params: { id: groupId }, body: { inviteToken } }));
+});
+
+afterEach(async () => {
+  await world.stop();
+  expect(world.failures).toEqual([]);
+});
+
+describe('coming back online', () => {
+  it('sends what was scored in ten minutes away, without waiting out any backoff', async () => {
+    const id = await startShared();
+    goOffline(ana);
+    for (const round of [1, 2, 3]) await score(ana, id, 0, round, 10);
+    await wait(600_000);
+    expect([viewOn(ana, id).waiting, ana.device!.state.get().syncer!.connection.get()]).toEqual([
+      3,
+      'offline',
+    ]);
+
+    goOnline(ana);
+    await wait(400);
+    expect([totalsOn(ben, id), viewOn(ana, id).waiting]).toEqual([[30, 0], 0]);
+  });
+
+  it('sends a backlog larger than one batch', async () => {
+    const id = await startShared();
+    goOffline(ana);
+    for (let tap = 0; tap <= LIMITS.batchEntries; tap++) void score(ana, id, tap % 2, 1 + (tap >> 1), 1);
+    await wait();
+    goOnline(ana);
+    await wait();
+    expect(totalsOn(ben, id)).toEqual([501, 500]);
+  });
+
+  it('falls back to REST when the socket has gone silent', async () => {
+    const id = await startShared();
+    ana.network.silenceSockets();
+    await score(ana, id, 0, 1, 5);
+    await wait();
+    expect(totalsOn(ben, id)).toEqual([5, 0]);
+  });
+});
+
+describe('refusals', () => {
+  it('sets one refused entry aside and sends the rest', async () => {
+    const id = await startShared();
+    const log = libraryOf(ana).games.log(id);
+    const [template] = log.entries.values();
+    void log.record([{ entry: { ...template, id: 'misfit', term: 7, seq: undefined } }]);
+    await score(ana, id, 0, 1, 5);
+    await wait(3_000);
+    expect(totalsOn(ben, id)).toEqual([5, 0]);
+    expect(viewOn(ana, id)).toMatchObject({ waiting: 0, refused: [{ entry: { id: 'misfit' } }] });
+  });
+
+  it('stays playable after a 401, and sends everything at the next sign-in', async () => {
+    const id = await startShared();
+    world.endSessions(ana.person);
+    await wait(5_000);
+    expect(ana.device!.state.get().mode).toBe('lapsed');
+    await score(ana, id, 0, 1, 8);
+    await settled(ana.signIn());
+    await settled(ben.signIn());
+    expect(totalsOn(ben, id)).toEqual([8, 0]);
+  });
+
+  it('never sends one account’s queue with the next account’s token', async () => {
+    goOffline(ana);
+    const id = startGame(libraryOf(ana), QUICK_SETUP);
+    await settled(ana.device!.signOut());
+    goOnline(ana);
+    await settled(ana.signIn(world.people[2]));
+    await wait(10_000);
+    expect(libraryOf(ana).games.index.summaries.get()).toEqual([]);
+    expect([...world.storedAuthors().keys()].filter((key) => key.startsWith(id))).toEqual([]);
+
+    await settled(ana.signIn());
+    expect(
+      new Set([...world.storedAuthors()].filter(([key]) => key.startsWith(id)).map(([, author]) => author)),
+    ).toEqual(new Set([ana.person.id]));
+  });
+});
+
+it('leaves a member who was removed while offline a personal copy, unsent scores included', async () => {
+  const id = await startShared(ben);
+  await score(ben, id, 0, 1, 4);
+  await wait();
+  goOffline(ben);
+  await score(ben, id, 1, 1, 6);
+  await settled(
+    ana.device!.online(groupId, 'removeMember', { params: { id: groupId, userId: ben.person.id } }),
+  );
+  goOnline(ben);
+  await wait(3_000);
+
+  const copyId = viewOn(ben, id).replacedBy!;
+  expect(libraryOf(ben).games.index.summaries.get()).toMatchObject([{ id: copyId, groupId: null }]);
+  expect([totalsOn(ben, copyId), viewOn(ben, copyId).waiting]).toEqual([[4, 6], 0]);
+  expect(viewOn(ben, copyId).game!.columns[1].userIds).toEqual([ben.person.id]);
+  expect(totalsOn(ana, id)).toEqual([4, 0]);
+  expect(libraryOf(ben).notices.get()).toEqual([
+    'You are no longer in Friday Table. You keep 1 game that you scored.',
+  ]);
+});
+
+it('keeps the first phone’s unsent scores after a take-over, without counting one twice', async () => {
+  const id = await startShared();
+  goOffline(ana);
+  await score(ana, id, 0, 1, 10);
+  await score(ana, id, 1, 1, 20);
+  const body = { deviceId: libraryOf(ben).deviceId };
+  await settled(ben.device!.online(id, 'takeOver', { params: { id }, body }));
+  await score(ben, id, 0, 1, 10);
+  goOnline(ana);
+  await wait();
+
+  for (const phone of [ana, ben]) expect(totalsOn(phone, id)).toEqual([10, 20]);
+  expect(() => score(ana, id, 0, 2, 1)).toThrow('Someone else is keeping this score now.');
+});
+
+it('brings a guest’s group and finished game along whole, as the account’s own', async () => {
+  const library = libraryOf(guest);
+  const ownGroupId = createGroup(library, 'Family');
+  const id = startGame(library, {
+    ...QUICK_SETUP,
+    groupId: ownGroupId,
+    seats: [{ label: 'Me' }, { label: 'Zoë' }],
+  });
+  await score(guest, id, 0, 1, 9);
+  await finishGame(library, viewOn(guest, id).game!, { name: 'Hearts' });
+  await settled(guest.signIn());
+
+  const read = await world.readerFor(guest.person);
+  const { stats } = await read('getStats', { query: { groupId: ownGroupId } });
+  expect(stats).toMatchObject([
+    { name: 'ana', gameTypeName: 'Hearts', wins: 1, average: 9 },
+    { name: 'Zoë', wins: 0 },
+  ]);
+  expect([...guest.stored.keys()].filter((key) => key.includes('/guest/') && key.includes(id))).toEqual([]);
+});
+
+it('makes room by dropping only logs that the server holds, and fetches them again', async () => {
+  const finished = await startShared();
+  await score(ana, finished, 0, 1, 3);
+  await finishGame(libraryOf(ana), viewOn(ana, finished).game!, {});
+  await wait(3_000);
+  goOffline(ana);
+  const unsent = startGame(libraryOf(ana), QUICK_SETUP);
+  await wait();
+  ana.kill();
+  await wait();
+
+  ana.isFull = true;
+  await libraryOf(ana).preferences.set('anything', true);
+  ana.isFull = false;
+  expect([finished, unsent].map((id) => libraryOf(ana).games.isHeld(id))).toEqual([false, true]);
+  goOnline(ana);
+  ana.show(finished);
+  await wait();
+  expect(totalsOn(ana, finished)).toEqual([3, 0]);
+});
