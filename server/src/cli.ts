@@ -1,22 +1,34 @@
 import { fileURLToPath } from 'node:url';
-import { program } from 'commander';
+import { Command } from 'commander';
 import { version } from '../../package.json';
 import { serve } from './commands/serve';
-import { readSettings } from './settings';
+import { reasonOf } from './db/open';
+import { DEFAULT_DATA_DIR, DEFAULT_PORT, readSettings, type Settings } from './settings';
 
-// The bundle sits in dist/server, beside the web app and the live page.
-const BUILT_DIR = fileURLToPath(new URL('..', import.meta.url));
+/** The bundle is dist/server/cli.js, beside dist/web and dist/live. */
+const DIST_DIR = fileURLToPath(new URL('..', import.meta.url));
+
+const ENVIRONMENT_HELP = `
+Environment:
+  PORT, HOST, DATA_DIR  as the options above; HOST is 127.0.0.1 unless --lan is given
+  DATABASE_URL          keep the data in PostgreSQL instead of the data folder
+  PUBLIC_URL            the address to put in links and QR codes
+  TRUST_PROXY           true, or the proxy's address, when behind one`;
+
+const program = new Command('game-night');
+const settings = (): Settings => readSettings(program.opts(), process.env);
 
 program
-  .name('game-night')
   .description('Serves the Game Night app, its API and the live page.')
   .version(version)
-  .option('--port <number>', 'the port to listen on (default: PORT, or 3000)')
-  .option('--lan', 'open it to the Wi-Fi, and print a QR code')
-  .option('--data-dir <folder>', "where to keep the database (default: DATA_DIR, or the user's data folder)")
-  .action(() => serve(readSettings(program.opts()), BUILT_DIR));
+  .option('--port <number>', `the port to listen on; 0 picks a free one (default: ${DEFAULT_PORT})`)
+  .option('--lan', 'let other devices on this network in, and print a QR code for them')
+  .option('--data-dir <folder>', `where to keep the data (default: ${DEFAULT_DATA_DIR})`)
+  .addHelpText('after', ENVIRONMENT_HELP)
+  .configureHelp({ showGlobalOptions: true })
+  .action(() => serve(settings(), DIST_DIR));
 
-program.parseAsync().catch((error: Error) => {
-  console.error(error.message);
+await program.parseAsync().catch((error: unknown) => {
+  console.error(reasonOf(error));
   process.exitCode = 1;
 });

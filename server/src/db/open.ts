@@ -1,24 +1,46 @@
-import { access, constants, mkdir } from 'node:fs/promises';
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Settings } from '../settings';
 import type { Database } from './database';
 import { PostgresDatabase } from './postgres';
 import { SqliteDatabase } from './sqlite';
 
+export type Location = Pick<Settings, 'dataDir' | 'databaseUrl'>;
+
 export function sqlitePathIn(dataDir: string): string {
-  return join(dataDir, 'game-night.db');
+  return join(dataDir, 'game-night.sqlite');
 }
 
-function explained(what: string): (error: NodeJS.ErrnoException) => never {
-  return (error) => {
-    throw new Error(`${what}: ${error.message || error.code}`);
-  };
+export function reasonOf(error: unknown): string {
+  // A host name with two addresses fails as an AggregateError that has no message of its own.
+  if (error instanceof AggregateError) return reasonOf(error.errors[0]);
+  return error instanceof Error ? error.message : String(error);
 }
 
-export async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<Database> {
-  if (databaseUrl) return PostgresDatabase.open(databaseUrl).catch(explained('Cannot open DATABASE_URL'));
-  await mkdir(dataDir, { recursive: true, mode: 0o700 })
-    .then(() => access(dataDir, constants.W_OK))
-    .catch(explained(`Cannot write to the data folder ${dataDir}`));
-  return SqliteDatabase.open(sqlitePathIn(dataDir)).catch(explained(`Cannot open ${sqlitePathIn(dataDir)}`));
+/** Never the URL, which may hold a password. */
+export function describeLocation({ dataDir, databaseUrl }: Location): string {
+  return databaseUrl ? 'PostgreSQL (DATABASE_URL)' : sqlitePathIn(dataDir);
+}
+
+function prepareFolder(dataDir: string): void {
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    accessSync(dataDir, constants.W_OK);
+  } catch (error) {
+    throw new Error(
+      `The data folder ${dataDir} is not writable (${reasonOf(error)}). Choose another with --data-dir.`,
+    );
+  }
+}
+
+export async function openDatabase(location: Location): Promise<Database> {
+  const { dataDir, databaseUrl } = location;
+  if (!databaseUrl) prepareFolder(dataDir);
+  try {
+    return await (databaseUrl
+      ? PostgresDatabase.open(databaseUrl)
+      : SqliteDatabase.open(sqlitePathIn(dataDir)));
+  } catch (error) {
+    throw new Error(`Cannot open ${describeLocation(location)}: ${reasonOf(error)}`);
+  }
 }

@@ -4,7 +4,6 @@ import {
   gameEntrySchema,
   groupEntrySchema,
   idSchema,
-  isRefusal,
   readLiveCode,
   Refusal,
   type ServerMessage,
@@ -29,7 +28,6 @@ interface SignedIn {
 }
 
 const PONG = outgoing({ type: 'pong' });
-const ENDS_SOCKET: Refusal['code'][] = ['unavailable', 'signed_out', 'rate_limited'];
 const ANSWERED = Promise.resolve();
 const namesLog = z.object({ gameId: idSchema.optional(), groupId: idSchema.optional() });
 const hasGameEntry = z.object({ entry: gameEntrySchema });
@@ -115,11 +113,11 @@ export class Connection {
       json = parseJson(text);
       await this.handle(parseInput(clientMessageSchema, json));
     } catch (error) {
-      if (!(error instanceof Refusal) || ENDS_SOCKET.includes(error.code)) {
+      if (!(error instanceof Refusal) || error.code === 'unavailable' || error.code === 'signed_out') {
         return this.close(this.hub.closeCodeFor(error));
       }
       // Naming a log without an entry says that there is no subscription, which a malformed message leaves as it was.
-      const isMalformed = isRefusal(error, 'invalid', 'over_limit') && error.entryId === undefined;
+      const isMalformed = error.status === 400 && error.entryId === undefined;
       this.send({ type: 'error', ...bodyOf(error), ...(!isMalformed && namesLog.safeParse(json).data) });
     }
   }

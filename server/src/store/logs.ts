@@ -66,17 +66,23 @@ export async function deleteLog(writer: Writer, id: string): Promise<void> {
   writer.notify({ type: 'readersChanged', logId: id });
 }
 
+async function isStale({ db }: Reader, logId: string, cursor: Cursor): Promise<boolean> {
+  const { after = 0, afterId, afterReceivedAt } = cursor;
+  if (after === 0 || afterId === undefined) return false;
+  const [entry] = await selectEntries(db, logId, after - 1, after);
+  // After a restore, a resent entry can land on its old seq behind different entries.
+  return entry?.id !== afterId || (afterReceivedAt ?? entry.receivedAt) !== entry.receivedAt;
+}
+
 export async function readLog<Stored extends StoredEntry>(
-  { db }: Reader,
+  reader: Reader,
   { id, head }: LogRow,
-  { after = 0, afterId, afterReceivedAt, limit = head }: Cursor,
+  cursor: Cursor,
 ): Promise<LogPage<Stored>> {
-  const isChecked = after > 0 && afterId !== undefined;
-  const [last] = isChecked ? await selectEntries(db, id, after - 1, after) : [];
-  const isResent = afterReceivedAt !== undefined && last?.receivedAt !== afterReceivedAt;
-  const reset = isChecked && (last?.id !== afterId || isResent);
+  const { after = 0, limit = head } = cursor;
+  const reset = await isStale(reader, id, cursor);
   const from = reset ? 0 : after;
-  const entries = await selectEntries(db, id, from, Math.min(from + limit, head));
+  const entries = await selectEntries(reader.db, id, from, Math.min(from + limit, head));
   return { entries: entries as Stored[], head, reset };
 }
 
