@@ -251,10 +251,12 @@ export class Device {
     this.state.invalidate();
   }
 
-  private async withGuestLibrary<Result>(use: (guest: Library) => Result | Promise<Result>): Promise<Result> {
+  private async withGuestLibrary<Result>(
+    work: (guest: Library) => Result | Promise<Result>,
+  ): Promise<Result> {
     const guest = await openLibrary(this.platform, { ...this.record, account: null });
     try {
-      return await use(guest);
+      return await work(guest);
     } finally {
       await guest.close();
     }
