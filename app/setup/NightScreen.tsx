@@ -2,6 +2,7 @@ import { endNight } from '@game-night/core';
 import { type ReactElement, useState } from 'react';
 
 import { NightGames } from '@/components/playlist/NightGames';
+import { NightStandings } from '@/components/playlist/NightStandings';
 import { UpNext } from '@/components/playlist/UpNext';
 import { MissingScreen } from '@/components/setup/MissingScreen';
 import { AppText } from '@/components/ui/AppText';
@@ -32,6 +33,7 @@ export function NightScreen({ route }: ScreenProps<'Night'>): ReactElement {
         {group.name} · {dayLabel(night.startedAt)}
       </AppText>
       {current && <UpNext group={group} progress={progress} slot={current} />}
+      <NightStandings progress={progress} />
       <NightGames group={group} progress={progress} />
       {current && <Button icon="flag-outline" label="End the night" onPress={() => setIsEnding(true)} />}
       <ConfirmDialog

@@ -1,3 +1,4 @@
 export * from './actions';
 export * from './playlists';
 export * from './progress';
+export * from './ranking';

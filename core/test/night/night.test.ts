@@ -4,6 +4,7 @@ import {
   createPlaylist,
   deleteCustomGame,
   describeLineup,
+  describeNightWinners,
   describeProgress,
   duplicatePlaylist,
   editPlaylist,
@@ -15,6 +16,7 @@ import {
   type Lineup,
   progressOfNights,
   QUICK_GAME,
+  rankedStandings,
   reopenGame,
   seatLineup,
   startGame,
@@ -101,6 +103,25 @@ test('neither a deleted game nor a deleted type holds the night up', async () =>
     ['Uno', 'upcoming'],
   ]);
   expect(says()).toBe('Game 3 of 3 · Uno is next');
+});
+
+test('ranks by wins, then average place, and lets people share a place', async () => {
+  const { library, begin, finish, progress } = await openNight(['uno', 'uno', 'uno']);
+  async function play(position: number, scores: number[]) {
+    const id = await begin(position);
+    const { columns } = await gameIn(library, id);
+    await library.appendGame(
+      id,
+      columns.map(({ id: columnId }, seat) => ({ kind: 'score', columnId, round: 1, value: scores[seat]! })),
+    );
+    await finish(id);
+    return rankedStandings(progress().results).map(({ place, person }) => `${place} ${person.name}`);
+  }
+  await play(0, [4, 3, 2, 1]);
+  expect(await play(1, [3, 4, 2, 1])).toEqual(['1 Ana', '1 Ben', '3 Cy', '4 Dee']);
+  expect(describeNightWinners(progress().results)).toBe('Ana and Ben share the night');
+  expect(await play(2, [1, 2, 3, 4])).toEqual(['1 Ben', '2 Ana', '3 Dee', '4 Cy']);
+  expect(describeNightWinners(progress().results)).toBe('Ben wins the night');
 });
 
 test('a changed table carries on to the next game', async () => {
