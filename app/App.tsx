@@ -10,6 +10,8 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { GuestDataOffer } from '@/components/account/GuestDataOffer';
+import { SoundsSetting } from '@/components/account/SoundsSetting';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { colors, fonts } from '@/constants/theme';
@@ -42,6 +44,8 @@ export function App(): ReactElement | null {
                 <RootStack />
               </BottomSheetModalProvider>
             </NavigationContainer>
+            <GuestDataOffer />
+            <SoundsSetting />
           </DeviceProvider>
         </ErrorBoundary>
         <ToastHost />

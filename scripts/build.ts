@@ -76,7 +76,6 @@ main(async () => {
     mode: quick ? 'quick' : 'full',
     build: () => buildWeb(quick),
   });
-  if (!existsSync(join(ROOT, 'server/build.ts'))) return;
   await buildIfStale({
     name: 'server',
     output: 'dist/server/cli.js',

@@ -1,27 +1,18 @@
 // Runs the server on the Wi-Fi, and Expo's development server for the phone app beside it.
 // Arguments go to the server: `npm run phone -- --port 4000`.
 import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import type { Readable } from 'node:stream';
 
 import { EXPO, main, ROOT, runNode } from './run';
 
-const WIFI_ADDRESS = /http:\/\/(?!127\.|0\.)\d+(?:\.\d+){3}:\d+/;
-const PATIENCE_MS = 30_000;
-
-function printedWifiAddress(output: Readable): Promise<string> {
-  return new Promise((resolve, reject) => {
-    let printed = '';
-    output.on('data', (chunk) => {
-      printed += chunk;
-      const address = WIFI_ADDRESS.exec(printed);
-      if (address) resolve(address[0]);
-    });
-    output.on('end', () => reject(new Error('The server stopped; it says why above.')));
-    const offline = new Error(
-      'The server has no address that a phone could reach. Is this computer on the Wi-Fi?',
-    );
-    setTimeout(() => reject(offline), PATIENCE_MS).unref();
-  });
+/** The address for phones, from the greeting that the server prints in one piece. */
+async function greetedAddress(output: Readable): Promise<string> {
+  const [greeting] = await Promise.race([once(output, 'data'), once(output, 'end')]);
+  if (greeting === undefined) throw new Error('The server stopped; it says why above.');
+  const address = /, open (http\S+)/.exec(String(greeting))?.[1];
+  if (!address) throw new Error('No phone can reach this computer. Is it on the Wi-Fi?');
+  return address;
 }
 
 main(async () => {
@@ -31,7 +22,7 @@ main(async () => {
   });
   server.stdout.pipe(process.stdout);
   try {
-    const address = await printedWifiAddress(server.stdout);
+    const address = await greetedAddress(server.stdout);
     console.log(`\nThe phone app will use ${address}. Scan the next code with a development build.\n`);
     await runNode([EXPO, 'start', '--dev-client'], {
       APP_VARIANT: 'development',
