@@ -1,9 +1,13 @@
 import type { ComponentType } from 'react';
 
 import type { Routes } from '../navigation/types';
+import { SeasonScreen } from './SeasonScreen';
+import { StatsScreen } from './StatsScreen';
 
-export type StatsParams = Record<never, never>;
+export type StatsParams = { Season: undefined };
 
-export const statsRoutes: Routes<StatsParams> = {};
+export const statsRoutes: Routes<StatsParams> = {
+  Season: { component: SeasonScreen, title: 'Season', path: 'app/season' },
+};
 
-export const statsTab: ComponentType | undefined = undefined;
+export const statsTab: ComponentType = StatsScreen;
