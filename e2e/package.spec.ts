@@ -57,6 +57,8 @@ test('the packed tarball installs elsewhere, serves the app and broadcasts a gam
   const player = await newDevice({ baseURL: installed.url });
   await expect(player.getByRole('button', { name: 'Quick Game' }).first()).toBeVisible();
   // Metro puts the fonts under a folder named node_modules, which npm might leave out of a package.
-  const fonts = await player.evaluate(() => [...document.fonts].map(({ status }) => status));
+  const fonts = await player.evaluate(() =>
+    Promise.all([...document.fonts].map(async (font) => (await font.load()).status)),
+  );
   expect(fonts).toEqual(['loaded', 'loaded']);
 });
