@@ -25,7 +25,7 @@ export function CricketBoard(props: BoardProps<CricketDetail>): ReactElement {
   function rowFor(number: number): ReactElement {
     const label = number === BULL ? 'Bull' : String(number);
     return (
-      <View key={number} style={sheetStyles.row}>
+      <View key={number} style={[sheetStyles.row, styles.grow]}>
         <View style={[sheetStyles.label, styles.label]}>
           <AppText variant="score">{label}</AppText>
         </View>
@@ -63,13 +63,15 @@ export function CricketBoard(props: BoardProps<CricketDetail>): ReactElement {
         </>
       }
       actions={actions}
-      pad={canScore && !game.over && <DartPad rows={SEGMENTS} play={play} />}
+      pad={canScore && <DartPad rows={SEGMENTS} play={play} />}
+      isOver={game.over}
     >
-      <View style={sheetStyles.sheet}>{CRICKET_NUMBERS.map(rowFor)}</View>
+      <View style={[sheetStyles.sheet, styles.grow]}>{CRICKET_NUMBERS.map(rowFor)}</View>
     </BoardLayout>
   );
 }
 
 const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
   label: { width: LABEL_WIDTH, paddingLeft: space.md },
 });

@@ -19,7 +19,8 @@ export function DartsBoard(props: Props): ReactElement {
     <BoardLayout
       pinned={<ThrowerCard game={game} figureLabel={figureLabel} />}
       actions={actions}
-      pad={canScore && !game.over && pad}
+      pad={canScore && pad}
+      isOver={game.over}
     >
       {columns.map((column) => (
         <PlayerRow

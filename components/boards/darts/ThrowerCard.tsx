@@ -15,7 +15,7 @@ export function ThrowerCard({ game, figureLabel }: Props): ReactElement {
   return (
     <FigureCard
       title={thrower ? game.progress : game.headline}
-      lines={[thrower ? dartLine : '', darts.length > 0 ? darts.join(', ') : lastTurn]}
+      lines={[thrower ? dartLine : '', darts.length > 0 ? `So far: ${darts.join(', ')}` : lastTurn]}
       figure={game.figure && figureLabel ? { label: figureLabel, value: game.figure.value } : undefined}
       color={thrower?.color}
     />

@@ -27,7 +27,8 @@ export function BankBoard(props: BoardProps<BankDetail>): ReactElement {
         />
       }
       actions={actions}
-      pad={isPlaying && <BankPad phase={phase} play={play} />}
+      pad={canScore && <BankPad phase={phase} play={play} />}
+      isOver={game.over}
     >
       {columns.map((column) => (
         <PlayerRow

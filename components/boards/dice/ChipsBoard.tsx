@@ -26,7 +26,7 @@ export function ChipsBoard(props: BoardProps<ChipsDetail>): ReactElement {
   const pad = (
     <>
       <AppText variant="small" center>
-        Enter die {faces.length + 1} of {diceCount}
+        {roller ? `Enter die ${faces.length + 1} of ${diceCount}` : game.progress}
       </AppText>
       <KeyRow>
         {FACES.map(({ face, label, caption }) => (
@@ -52,7 +52,8 @@ export function ChipsBoard(props: BoardProps<ChipsDetail>): ReactElement {
         />
       }
       actions={actions}
-      pad={canScore && roller && pad}
+      pad={canScore && pad}
+      isOver={!roller}
     >
       {columns.map((column) => (
         <PlayerRow

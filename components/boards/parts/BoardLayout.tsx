@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 
+import { PadLock } from './padLock';
+
 interface Props {
   /** Stays in view above the scrolling content. */
   pinned?: ReactNode;
@@ -11,10 +13,12 @@ interface Props {
   actions: ReactNode;
   /** The keeper's keys. */
   pad?: ReactNode;
+  /** The keys stay where they are, disabled, so that one tap too many does not land on Undo. */
+  isOver?: boolean;
 }
 
 /** The state of play, with the keys under the thumb: below it, or beside it when the screen is sideways. */
-export function BoardLayout({ pinned, children, actions, pad }: Props): ReactElement {
+export function BoardLayout({ pinned, children, actions, pad, isOver = false }: Props): ReactElement {
   const isSplit = useIsLandscape() && !!pad;
   return (
     <View style={[styles.board, isSplit && styles.split]}>
@@ -26,7 +30,11 @@ export function BoardLayout({ pinned, children, actions, pad }: Props): ReactEle
       </View>
       <ScrollView style={isSplit ? styles.beside : styles.below} contentContainerStyle={styles.controls}>
         {actions}
-        {!!pad && <View style={styles.pad}>{pad}</View>}
+        {!!pad && (
+          <View style={styles.pad}>
+            <PadLock value={isOver}>{pad}</PadLock>
+          </View>
+        )}
       </ScrollView>
     </View>
   );
@@ -38,7 +46,7 @@ const styles = StyleSheet.create({
   board: { flex: 1, gap: space.sm },
   split: { flexDirection: 'row' },
   state: { flex: 1, minHeight: size.touch * 3, gap: space.xs },
-  stack: { gap: space.xs },
+  stack: { flexGrow: 1, gap: space.xs },
   below: { flexGrow: 0 },
   beside: { flexGrow: 0, width: PAD_WIDTH },
   controls: { flexGrow: 1, justifyContent: 'flex-end', gap: space.sm },

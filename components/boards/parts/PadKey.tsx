@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { colors, radius, size, space } from '@/constants/theme';
+
+import { PadLock } from './padLock';
 
 interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -30,6 +32,7 @@ export function PadKey({
   ...rest
 }: Props): ReactElement {
   const isTall = useWindowDimensions().height >= TALL_SCREEN;
+  const isLocked = useContext(PadLock);
   const ink = tone === 'chosen' ? colors.textOnLight : colors.text;
   const text = { color: ink, center: true, maxFontSizeMultiplier: MAX_FONT_SCALE };
   const width = { flexGrow: span, flexBasis: (span - 1) * space.xs };
@@ -38,6 +41,7 @@ export function PadKey({
       aria-label={caption ? `${label}, ${caption}` : label}
       style={[styles.key, width, isTall && styles.tall, tones[tone], style]}
       {...rest}
+      disabled={isLocked || rest.disabled}
     >
       {icon ? (
         <Icon name={icon} color={ink} />

@@ -57,9 +57,18 @@ export function Side({ column, score, isUp, taps, onTap, onNamePress }: Props): 
             {column.name}
           </AppText>
         </Touchable>
-        <AppText variant="label" color={colors.textOnLight} style={styles.note}>
-          {column.note}
-        </AppText>
+        <View style={styles.notes}>
+          {!!column.note && (
+            <AppText variant="label" color={colors.textOnLight} numberOfLines={1}>
+              {column.note}
+            </AppText>
+          )}
+          {mainTap && (
+            <AppText variant="caption" color={colors.textOnLight} numberOfLines={1}>
+              Tap: {mainTap.label}
+            </AppText>
+          )}
+        </View>
       </Row>
       {mainTap ? (
         <Touchable
@@ -68,9 +77,6 @@ export function Side({ column, score, isUp, taps, onTap, onNamePress }: Props): 
           style={styles.half}
         >
           {face}
-          <AppText variant="label" color={colors.textOnLight} selectable={false} style={styles.hint}>
-            Tap: {mainTap.label}
-          </AppText>
         </Touchable>
       ) : (
         <View accessible style={styles.half}>
@@ -104,13 +110,20 @@ const styles = StyleSheet.create({
   },
   across: { flexBasis: 0 },
   up: { borderColor: colors.white },
-  top: { justifyContent: 'space-between', paddingHorizontal: space.md },
+  // Lies over the half, which takes every tap that misses the name.
+  top: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    zIndex: 1,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
   name: { minHeight: size.touch, minWidth: size.touch, flexShrink: 1, justifyContent: 'center' },
-  note: { flexShrink: 1, textAlign: 'right' },
-  half: { flexGrow: 1, minHeight: size.touch + space.lg },
+  notes: { maxWidth: '70%', alignItems: 'flex-end', pointerEvents: 'none' },
+  half: { flexGrow: 1, minHeight: size.touch * 2, paddingTop: space.xl },
   face: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   score: { position: 'absolute' },
-  hint: { position: 'absolute', right: space.md, bottom: space.xs },
   keys: { padding: space.xs },
   key: { backgroundColor: colors.cardStrong },
 });
