@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useHardwareKeys } from '@/hooks/useHardwareKeys';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { tapFeedback } from '@/services/haptics';
 
 interface Props {
@@ -51,6 +52,7 @@ const LONG_SUM = 12;
 
 export function CalculatorTool({ active }: Props): ReactElement {
   const [{ sum, answered, problem }, press] = useReducer(pressCalculatorKey, BLANK_CALCULATION);
+  const landscape = useIsLandscape();
 
   useHardwareKeys((typed) => {
     const key = KEYBOARD.get(typed);
@@ -59,8 +61,8 @@ export function CalculatorTool({ active }: Props): ReactElement {
   }, active);
 
   return (
-    <Card style={styles.card}>
-      <View role="status" aria-live="polite" style={styles.display}>
+    <Card style={[styles.card, landscape && styles.sideBySide]}>
+      <View role="status" aria-live="polite" style={[styles.display, landscape && styles.displayBeside]}>
         <AppText variant="small" muted color={problem && colors.badText} style={styles.right}>
           {problem ?? (answered && `${answered} =`)}
         </AppText>
@@ -68,25 +70,27 @@ export function CalculatorTool({ active }: Props): ReactElement {
           {sum || '0'}
         </AppText>
       </View>
-      {ROWS.map((row) => (
-        <Row key={row[0]}>
-          {row.map((key) => (
-            <Touchable
-              key={key}
-              aria-label={SPOKEN[key]}
-              onPress={() => {
-                tapFeedback();
-                press(key);
-              }}
-              style={[styles.key, key === '=' && styles.equals]}
-            >
-              {key === 'delete' && <Icon name="backspace-outline" />}
-              {key === 'clear' && <AppText variant="strong">Clear</AppText>}
-              {key.length === 1 && <AppText variant="total">{key}</AppText>}
-            </Touchable>
-          ))}
-        </Row>
-      ))}
+      <View style={[styles.keys, landscape && styles.keysBeside]}>
+        {ROWS.map((row) => (
+          <Row key={row[0]}>
+            {row.map((key) => (
+              <Touchable
+                key={key}
+                aria-label={SPOKEN[key]}
+                onPress={() => {
+                  tapFeedback();
+                  press(key);
+                }}
+                style={[styles.key, key === '=' && styles.equals]}
+              >
+                {key === 'delete' && <Icon name="backspace-outline" />}
+                {key === 'clear' && <AppText variant="strong">Clear</AppText>}
+                {key.length === 1 && <AppText variant="total">{key}</AppText>}
+              </Touchable>
+            ))}
+          </Row>
+        ))}
+      </View>
     </Card>
   );
 }
@@ -94,6 +98,10 @@ export function CalculatorTool({ active }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: space.sm, backgroundColor: colors.dialog },
   display: { minHeight: 76, justifyContent: 'flex-end' },
+  sideBySide: { flexDirection: 'row', gap: space.edge },
+  displayBeside: { flex: 1, justifyContent: 'center' },
+  keys: { gap: space.sm },
+  keysBeside: { flex: 1 },
   right: { textAlign: 'right' },
   key: {
     flex: 1,
