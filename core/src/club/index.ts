@@ -1,1 +1,5 @@
-export {};
+export * from './csv';
+export * from './history';
+export * from './houseRules';
+export * from './moveToGroup';
+export * from './players';

@@ -1,0 +1,46 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { gameKey } from '../model/names';
+import type { GameResult } from '../stats/results';
+
+export interface HistoryFilter {
+  personKey?: string;
+  gameName?: string;
+}
+
+export function filterHistory(
+  results: readonly GameResult[],
+  { personKey, gameName }: HistoryFilter,
+): GameResult[] {
+  const key = gameName === undefined ? undefined : gameKey(gameName);
+  return results.filter(
+    ({ summary, lines }) =>
+      (personKey === undefined || lines.some(({ people }) => people.some((one) => one.key === personKey))) &&
+      (key === undefined || gameKey(summary.name) === key),
+  );
+}
+
+/** Each game that was played, the most played first, under its newest spelling. */
+export function gamesPlayed(results: readonly GameResult[]): { name: string; count: number }[] {
+  const games = new Map<string, { name: string; count: number }>();
+  for (const { summary } of results) {
+    const key = gameKey(summary.name);
+    const { name, count } = games.get(key) ?? { name: summary.name, count: 0 };
+    games.set(key, { name, count: count + 1 });
+  }
+  return [...games.values()].sort((a, b) => b.count - a.count || a.name.localeCompare(b.name));
+}
+
+export type HistoryRow = { key: string; day: number; count: number } | { key: string; result: GameResult };
+
+/** One flat list in which each local day's heading leads its games. Give results newest first. */
+export function historyByDay(results: readonly GameResult[]): HistoryRow[] {
+  const days = new Map<number, GameResult[]>();
+  for (const result of results) {
+    const day = startOfDay(result.summary.playedAt).getTime();
+    if (!days.get(day)?.push(result)) days.set(day, [result]);
+  }
+  return [...days].flatMap(([day, played]): HistoryRow[] => [
+    { key: `day:${day}`, day, count: played.length },
+    ...played.map((result) => ({ key: result.summary.id, result })),
+  ]);
+}

@@ -1,0 +1,88 @@
+import type { Group } from '../group/replay';
+import type { Roster } from '../group/roster';
+import type { Player } from '../model/group';
+import type { GroupEntryOf } from '../model/groupEntries';
+import { nameKey } from '../model/names';
+import type { Library } from '../store/library';
+import { splitNames } from '../toolbox/draws';
+
+/** Sorts typed names into the new ones, each once, and the players whom the rest already name. */
+export function sortTypedNames(roster: Roster, typed: string): { fresh: string[]; existing: Player[] } {
+  const fresh = new Map<string, string>();
+  const existing = new Set<Player>();
+  for (const name of splitNames(typed)) {
+    const player = roster.named(name);
+    if (player) existing.add(player);
+    else if (!fresh.has(nameKey(name))) fresh.set(nameKey(name), name);
+  }
+  return { fresh: [...fresh.values()], existing: [...existing] };
+}
+
+/** Adds all of the names, or throws a `Refusal` and adds none. */
+export function addPlayers(library: Library, groupId: string, names: readonly string[]): void {
+  void library.appendGroup(
+    groupId,
+    names.map((name) => ({ kind: 'player', playerId: library.platform.newId(), name })),
+  );
+}
+
+export type PlayerChanges = Pick<GroupEntryOf<'player'>, 'name' | 'color' | 'retired'>;
+
+/** Writes only what differs, so that another member's change to another field survives. */
+export function changePlayer(library: Library, player: Player, changes: PlayerChanges): void {
+  const changed = <Key extends keyof PlayerChanges>(key: Key): PlayerChanges[Key] =>
+    changes[key] === player[key] ? undefined : changes[key];
+  const fields = { name: changed('name'), color: changed('color'), retired: changed('retired') };
+  if (Object.values(fields).every((value) => value === undefined)) return;
+  void library.appendGroup(player.groupId, [{ kind: 'player', playerId: player.id, ...fields }]);
+}
+
+/** Two accounts are two people. */
+export function canMerge(player: Player, other: Player): boolean {
+  return player.id !== other.id && !(player.linkedUserId && other.linkedUserId);
+}
+
+/** The merged player is retired only if both were. */
+export function mergePlayers(library: Library, player: Player, into: Player): void {
+  void library.appendGroup(player.groupId, [{ kind: 'merge', playerId: player.id, into: into.id }]);
+  changePlayer(library, into, { retired: player.retired && into.retired });
+}
+
+export function undoMerge(library: Library, merged: Player): void {
+  void library.appendGroup(merged.groupId, [{ kind: 'merge', playerId: merged.id, into: null }]);
+}
+
+/** Players who share a name, as when two members add someone apart. The account, or the first added, stays. */
+export function namesakesIn(roster: Roster): { player: Player; into: Player }[] {
+  const hasAccount = (player: Player): number => (player.linkedUserId ? 1 : 0);
+  const keptByName = new Map<string, Player>();
+  return [...roster.players]
+    .sort((a, b) => hasAccount(b) - hasAccount(a))
+    .flatMap((player) => {
+      const into = keptByName.get(nameKey(player.name));
+      if (!into) keptByName.set(nameKey(player.name), player);
+      return into && canMerge(player, into) ? [{ player, into }] : [];
+    });
+}
+
+export function matchingName<Named extends { name: string }>(all: readonly Named[], query: string): Named[] {
+  const key = nameKey(query);
+  return all.filter(({ name }) => nameKey(name).includes(key));
+}
+
+/** The reader first, then by name, and the retired last. */
+export function inRosterOrder(players: readonly Player[], userId: string): Player[] {
+  const rank = (player: Player): number => (player.retired ? 2 : player.linkedUserId === userId ? 0 : 1);
+  return [...players].sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));
+}
+
+export function activePlayers(roster: Roster): Player[] {
+  return roster.players.filter((player) => !player.retired);
+}
+
+export type PlayerRole = 'Owner' | 'Member' | 'No account';
+
+export function roleOf(group: Group, { linkedUserId }: Player): PlayerRole {
+  if (!linkedUserId) return 'No account';
+  return linkedUserId === group.ownerId ? 'Owner' : 'Member';
+}

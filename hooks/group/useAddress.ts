@@ -1,0 +1,1 @@
+export { useLinkingURL as useAddress } from 'expo-linking';

@@ -1,0 +1,40 @@
+import { type InviteLink, readInvite, type RouteReply } from '@game-night/core';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+import { serverInfoQuery } from '@/hooks/live/useShareAddress';
+import { useDevice } from '@/hooks/store/useDevice';
+
+import { useAddress } from './useAddress';
+import { useHeldInvite } from './useHeldInvite';
+
+/** The invite in the link that opened the app, or else the one that it holds. Leaving lets it go. */
+export function useInvite(readsAddress: boolean): InviteLink | undefined {
+  const address = useAddress();
+  const [held, hold] = useHeldInvite();
+  const linked = useMemo(() => (readsAddress && address ? readInvite(address) : undefined), [readsAddress, address]);
+  useEffect(() => linked && hold(linked), [linked, hold]);
+  useEffect(() => () => hold(undefined), [hold]);
+  return linked ?? (held && { ...held, origin: held.origin });
+}
+
+export type InvitePreview = RouteReply<'previewInvite'>;
+
+/** Only the device's own server is ever asked. For a link to another, the answer is that one's address. */
+export function useInvitePreview(invite: InviteLink): UseQueryResult<InvitePreview | { otherServer: string }> {
+  const device = useDevice();
+  const queries = useQueryClient();
+  const { groupId: id, inviteToken, origin } = invite;
+  return useQuery({
+    queryKey: ['invite', device.server, origin, id, inviteToken],
+    gcTime: 0,
+    async queryFn() {
+      if (origin !== undefined && origin !== device.server) {
+        // The same server may go by another address in its links, such as its Wi-Fi one.
+        const own = await queries.fetchQuery(serverInfoQuery(device)).catch(() => undefined);
+        if (origin !== own?.shareUrl) return { otherServer: origin };
+      }
+      return device.callOpen()('previewInvite', { params: { id }, body: { inviteToken } });
+    },
+  });
+}
