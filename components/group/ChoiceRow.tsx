@@ -27,7 +27,12 @@ interface Props {
 export function ChoiceRow({ choice, checked, onPress }: Props): ReactElement {
   const isRadio = checked !== undefined;
   return (
-    <Touchable role={isRadio ? 'radio' : 'button'} aria-checked={checked} onPress={onPress} style={styles.row}>
+    <Touchable
+      role={isRadio ? 'radio' : 'button'}
+      aria-checked={checked}
+      onPress={onPress}
+      style={styles.row}
+    >
       <Avatar name={choice.name} color={choice.color} icon={choice.icon} />
       <View style={listStyles.fill}>
         <AppText numberOfLines={2}>{choice.name}</AppText>

@@ -83,7 +83,13 @@ export function MoveToGroupDialog({ game, onClose }: Props): ReactElement {
     );
   }
   const action = group ? (
-    <Button grow variant="action" label={`Add to ${group.name}`} busy={move.isBusy} onPress={() => move.run(group)} />
+    <Button
+      grow
+      variant="action"
+      label={`Add to ${group.name}`}
+      busy={move.isBusy}
+      onPress={() => move.run(group)}
+    />
   ) : (
     <Button grow variant="action" label="New group" onPress={() => setIsCreating(true)} />
   );
@@ -102,7 +108,8 @@ export function MoveToGroupDialog({ game, onClose }: Props): ReactElement {
       {group && (
         <AppText variant="small">
           Every member of {group.name} will see this game.
-          {matches.length > 0 && ` Check who is who among its ${counted(activePlayers(group.roster).length, 'player')}.`}
+          {matches.length > 0 &&
+            ` Check who is who among its ${counted(activePlayers(group.roster).length, 'player')}.`}
         </AppText>
       )}
       <View>

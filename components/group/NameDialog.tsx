@@ -27,7 +27,9 @@ export function NameDialog(props: Props): ReactElement {
       title={title}
       dirty={name !== initial}
       onClose={onClose}
-      actions={<Button grow variant="action" label={submitLabel} busy={save.isBusy} onPress={() => save.run(name)} />}
+      actions={
+        <Button grow variant="action" label={submitLabel} busy={save.isBusy} onPress={() => save.run(name)} />
+      }
     >
       <TextField
         label={label}

@@ -35,7 +35,12 @@ export function RulesCard({ group, gameName, onEdit }: Props): ReactElement {
           )}
         </View>
         {onEdit && (
-          <IconButton disc icon="pencil" label={`Edit rules for ${gameName ?? 'every game'}`} onPress={onEdit} />
+          <IconButton
+            disc
+            icon="pencil"
+            label={`Edit rules for ${gameName ?? 'every game'}`}
+            onPress={onEdit}
+          />
         )}
       </Row>
       {rules && <AppText selectable>{rules.text}</AppText>}

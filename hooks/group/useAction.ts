@@ -10,7 +10,10 @@ export interface Action<Input> {
 }
 
 /** A change that can be refused, here or by the server. It runs once on a double tap. */
-export function useAction<Input = void>(change: (input: Input) => unknown, onDone?: () => void): Action<Input> {
+export function useAction<Input = void>(
+  change: (input: Input) => unknown,
+  onDone?: () => void,
+): Action<Input> {
   const isRunning = useRef(false);
   const mutation = useMutation({
     mutationFn: async (input: Input) => change(input),

@@ -12,7 +12,10 @@ import { useHeldInvite } from './useHeldInvite';
 export function useInvite(readsAddress: boolean): InviteLink | undefined {
   const address = useAddress();
   const [held, hold] = useHeldInvite();
-  const linked = useMemo(() => (readsAddress && address ? readInvite(address) : undefined), [readsAddress, address]);
+  const linked = useMemo(
+    () => (readsAddress && address ? readInvite(address) : undefined),
+    [readsAddress, address],
+  );
   useEffect(() => linked && hold(linked), [linked, hold]);
   useEffect(() => () => hold(undefined), [hold]);
   return linked ?? (held && { ...held, origin: held.origin });
@@ -21,7 +24,9 @@ export function useInvite(readsAddress: boolean): InviteLink | undefined {
 export type InvitePreview = RouteReply<'previewInvite'>;
 
 /** Only the device's own server is ever asked. For a link to another, the answer is that one's address. */
-export function useInvitePreview(invite: InviteLink): UseQueryResult<InvitePreview | { otherServer: string }> {
+export function useInvitePreview(
+  invite: InviteLink,
+): UseQueryResult<InvitePreview | { otherServer: string }> {
   const device = useDevice();
   const queries = useQueryClient();
   const { groupId: id, inviteToken, origin } = invite;

@@ -1,21 +1,25 @@
 import { startOfDay } from 'date-fns/startOfDay';
+import type { Roster } from '../group/roster';
 import { gameKey } from '../model/names';
 import type { GameResult } from '../stats/results';
 
 export interface HistoryFilter {
-  personKey?: string;
+  /** Followed through merges. */
+  playerId?: string;
   gameName?: string;
 }
 
 export function filterHistory(
   results: readonly GameResult[],
-  { personKey, gameName }: HistoryFilter,
+  roster: Roster,
+  { playerId, gameName }: HistoryFilter,
 ): GameResult[] {
-  const key = gameName === undefined ? undefined : gameKey(gameName);
+  const id = playerId && (roster.player(playerId)?.id ?? playerId);
+  const key = gameName && gameKey(gameName);
   return results.filter(
     ({ summary, lines }) =>
-      (personKey === undefined || lines.some(({ people }) => people.some((one) => one.key === personKey))) &&
-      (key === undefined || gameKey(summary.name) === key),
+      (!id || lines.some(({ people }) => people.some((person) => person.playerId === id))) &&
+      (!key || gameKey(summary.name) === key),
   );
 }
 

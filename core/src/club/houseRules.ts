@@ -1,9 +1,12 @@
+import type * as z from 'zod';
 import { findGameTypeNamed } from '../group/gameTypes';
 import { type Group, type RulesVersion, WHOLE_GROUP } from '../group/replay';
+import { wholeNumberSchema } from '../model/fields';
 import type { GameType } from '../model/gameType';
+import { LIMITS } from '../model/limits';
 import { gameKey } from '../model/names';
 import { counted, formatNumber } from '../model/wording';
-import { type ChoiceSetting, type NumberSetting, settingsOf } from '../rules';
+import { settingsOf } from '../rules';
 
 /** Oldest first: one game's notes, or with no name the whole group's rules. */
 export function rulesVersions(group: Group, gameName?: string): readonly RulesVersion[] {
@@ -41,11 +44,20 @@ export function overtakenEdits(group: Group, userId: string, deviceId: string): 
   });
 }
 
+export interface GroupSetting {
+  key: 'targetScore' | 'rounds';
+  label: string;
+  usual: number | null;
+  schema: z.ZodNumber;
+}
+
 /** The settings of a game that a group can make its own: the target and the round count. */
-export function groupSettingsOf(type: GameType): (NumberSetting | ChoiceSetting)[] {
-  return settingsOf(type).flatMap((setting) =>
-    setting.kind !== 'switch' && (setting.key === 'targetScore' || setting.key === 'rounds') ? [setting] : [],
-  );
+export function groupSettingsOf(type: GameType): GroupSetting[] {
+  return settingsOf(type).flatMap(({ key, label }) => {
+    if (key !== 'targetScore' && key !== 'rounds') return [];
+    const schema = wholeNumberSchema('This', 1, key === 'rounds' ? LIMITS.rounds : LIMITS.score);
+    return [{ key, label, usual: type[key] ?? null, schema }];
+  });
 }
 
 /** "To 300 · 9 holes", or empty where the group plays the usual way. */

@@ -70,7 +70,9 @@ export async function moveToGroup(
   const seats = game.columns.flatMap(({ id: columnId }): Draft<GameEntry>[] => {
     const players = matches
       .filter((match) => match.columnId === columnId)
-      .flatMap(({ player, name, isNamed }) => player ?? ((isNamed && ensurePlayer(library, groupId, name)) || []));
+      .flatMap(
+        ({ player, name, isNamed }) => player ?? ((isNamed && ensurePlayer(library, groupId, name)) || []),
+      );
     return players.length > 0 ? [{ kind: 'column', columnId, ...seatOf(players) }] : [];
   });
   const home = library.groups.get().get(game.info.groupId ?? library.shelfId)?.group;

@@ -3,6 +3,7 @@ import type { Roster } from '../group/roster';
 import type { Player } from '../model/group';
 import type { GroupEntryOf } from '../model/groupEntries';
 import { nameKey } from '../model/names';
+import { Refusal } from '../model/refusal';
 import type { Library } from '../store/library';
 import { splitNames } from '../toolbox/draws';
 
@@ -35,6 +36,17 @@ export function changePlayer(library: Library, player: Player, changes: PlayerCh
   const fields = { name: changed('name'), color: changed('color'), retired: changed('retired') };
   if (Object.values(fields).every((value) => value === undefined)) return;
   void library.appendGroup(player.groupId, [{ kind: 'player', playerId: player.id, ...fields }]);
+}
+
+/** Like `changePlayer`, but refuses a new name that another player has. */
+export function editPlayer(library: Library, roster: Roster, player: Player, changes: PlayerChanges): void {
+  const key = nameKey(changes.name ?? player.name);
+  const holder = roster.players.find(({ id, name }) => id !== player.id && nameKey(name) === key);
+  if (holder && key !== nameKey(player.name)) {
+    const advice = canMerge(player, holder) ? ', or merge the two if they are one person' : '';
+    throw new Refusal('conflict', `${holder.name} is already on the roster. Add an initial${advice}.`);
+  }
+  changePlayer(library, player, changes);
 }
 
 /** Two accounts are two people. */

@@ -1,0 +1,73 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { TabView } from 'react-native-tab-view';
+
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, size, space } from '@/constants/theme';
+
+import { listStyles } from './listStyles';
+
+interface Props<Key extends string> {
+  tabs: { key: Key; title: string }[];
+  current: Key;
+  onChange: (key: Key) => void;
+  renderTab: (key: Key) => ReactNode;
+}
+
+/** Underlined tabs over pages that swipe. A page is first drawn when it is first shown. */
+export function SwipeTabs<Key extends string>({
+  tabs,
+  current,
+  onChange,
+  renderTab,
+}: Props<Key>): ReactElement {
+  const [isNarrow, setIsNarrow] = useState(false);
+  const bar = (
+    <View onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < NARROW)}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View role="tablist" style={styles.bar}>
+          {tabs.map(({ key, title }) => (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-selected={key === current}
+              onPress={() => onChange(key)}
+              style={styles.tab}
+            >
+              <View style={[styles.label, key === current && styles.chosen]}>
+                <AppText variant={isNarrow ? 'small' : 'body'} style={key === current && styles.bold}>
+                  {title}
+                </AppText>
+              </View>
+            </Touchable>
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+  return (
+    <TabView
+      lazy
+      navigationState={{ index: tabs.findIndex(({ key }) => key === current), routes: tabs }}
+      onIndexChange={(index) => onChange(tabs[index]?.key ?? current)}
+      renderTabBar={() => bar}
+      renderScene={({ route: { key } }) => (
+        // In a browser `inert` keeps the Tab key out of the pages that lie off to the side.
+        <View style={listStyles.fill} {...{ inert: key !== current }}>
+          {renderTab(key)}
+        </View>
+      )}
+    />
+  );
+}
+
+const NARROW = 360;
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', paddingHorizontal: space.gutter },
+  tab: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.gutter },
+  label: { paddingVertical: space.xs, borderBottomWidth: 2, borderBottomColor: 'transparent' },
+  chosen: { borderBottomColor: colors.white },
+  bold: { fontWeight: '700' },
+});
