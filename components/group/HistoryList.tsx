@@ -1,5 +1,5 @@
 import { counted, type GameResult, historyByDay, type HistoryRow } from '@game-night/core';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { ResultCard } from '@/components/game/ResultCard';
@@ -20,8 +20,11 @@ interface Props {
 /** How many screens of rows stay drawn. */
 const WINDOW = 7;
 
+/** The list renders every drawn row again whenever scrolling moves its window. */
+const SteadyResultCard = memo(ResultCard);
+
 function renderRow({ item }: { item: HistoryRow }): ReactElement {
-  if ('result' in item) return <ResultCard result={item.result} />;
+  if ('result' in item) return <SteadyResultCard result={item.result} />;
   return (
     <Row style={styles.day}>
       <AppText role="heading" aria-level={2} variant="strong" style={listStyles.fill}>
@@ -39,8 +42,6 @@ export function HistoryList({ header, results }: Props): ReactElement {
       testID="history"
       data={rows}
       renderItem={renderRow}
-      // Without it every drawn row renders again whenever scrolling moves the window.
-      strictMode
       windowSize={WINDOW}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={listStyles.page}

@@ -1,4 +1,4 @@
-import { type GameSummary, type Group, groupInfoSchema, parseOrRefuse, releaseGroup } from '@game-night/core';
+import { type Group, groupInfoSchema, parseOrRefuse, releaseGroup } from '@game-night/core';
 import { useNavigation } from '@react-navigation/native';
 
 import { useDevice, useLibrary } from '@/hooks/store/useDevice';
@@ -7,7 +7,6 @@ import { showToast } from '@/services/toast';
 export interface GroupAdmin {
   rename: (name: string) => Promise<unknown>;
   replaceInvite: () => Promise<void>;
-  removeGame: (summary: GameSummary) => Promise<unknown>;
   leave: () => Promise<void>;
   erase: () => Promise<void>;
 }
@@ -29,10 +28,6 @@ export function useGroupAdmin(group: Group): GroupAdmin {
     async replaceInvite() {
       await device.online(id, 'rotateInvite', { params: { id } });
       showToast('The invite was replaced');
-    },
-    async removeGame({ id: gameId }) {
-      if (isGuest) return library.moveGame(gameId, null);
-      return device.online(id, 'moveGame', { params: { id: gameId }, body: { groupId: null } });
     },
     async leave() {
       await device.online(id, 'removeMember', { params: { id, userId: user.id } });
