@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { version } from '../../package.json';
+import { backUp, restore } from './commands/backup';
+import { resetPassword } from './commands/resetPassword';
 import { serve } from './commands/serve';
 import { reasonOf } from './db/open';
 import { DEFAULT_DATA_DIR, DEFAULT_PORT, readSettings, type Settings } from './settings';
@@ -27,6 +29,24 @@ program
   .addHelpText('after', ENVIRONMENT_HELP)
   .configureHelp({ showGlobalOptions: true })
   .action(() => serve(settings(), DIST_DIR));
+
+program
+  .command('backup <file>')
+  .description('copy all the data into a new file; the server may be running')
+  .action(async (file: string) => console.log(await backUp(settings(), file)));
+
+program
+  .command('restore <file>')
+  .description('load a backup, ending all sessions and live codes and replacing invites')
+  .option('--replace', 'replace the data that is there, after saving a backup of it')
+  .action(async (file: string, { replace = false }: { replace?: boolean }) =>
+    console.log(await restore(settings(), file, replace)),
+  );
+
+program
+  .command('reset-password <email>')
+  .description('give an account a new password, print it, and end its sessions')
+  .action(async (email: string) => console.log(await resetPassword(settings(), email)));
 
 await program.parseAsync().catch((error: unknown) => {
   console.error(reasonOf(error));

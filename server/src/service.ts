@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { type Route, type RouteName, type RouteReply, ROUTES } from '@game-night/core';
 import { HANDLERS } from './handlers';
 import type { Call, Tools } from './handlers/types';
@@ -8,12 +7,12 @@ import { Connection } from './realtime/connection';
 import { Hub } from './realtime/hub';
 import type { Peer } from './realtime/peer';
 import { authenticate } from './store/accounts';
-import { type ServerClock, Store, type StoreOptions } from './store/store';
+import { Store, type StoreOptions } from './store/store';
 import { hashToken } from './store/tokens';
 import { parseInput } from './validation';
 
-export interface ServiceOptions extends Partial<StoreOptions>, Partial<Pick<Tools, 'passwords'>> {
-  database: StoreOptions['database'];
+export interface ServiceOptions extends StoreOptions {
+  passwords?: Tools['passwords'];
   serverInfo: Tools['serverInfo'];
   rates?: Partial<RateSettings>;
 }
@@ -27,29 +26,16 @@ export interface ApiRequest {
   address: string;
 }
 
-const systemClock: ServerClock = {
-  now: Date.now,
-  after(milliseconds, run) {
-    const timer = setTimeout(run, milliseconds).unref();
-    return () => clearTimeout(timer);
-  },
-};
-
-function logError(error: unknown): void {
-  // Not the whole object: a database error also carries the values of its row.
-  console.error(new Date().toISOString(), error instanceof Error ? error.stack : error);
-}
-
 /** All that the server does, apart from HTTP and WebSocket framing. */
 export class Service {
-  readonly reportError: StoreOptions['reportError'];
+  readonly reportError: Store['reportError'];
   private readonly tools: Tools;
   private readonly hub: Hub;
 
   private constructor(options: ServiceOptions) {
-    const { database, serverInfo, clock = systemClock, random = randomBytes } = options;
-    const { passwords = argon2Passwords, reportError = logError } = options;
-    const store = new Store({ database, clock, random, reportError });
+    const { serverInfo, passwords = argon2Passwords } = options;
+    const store = new Store(options);
+    const { clock, reportError } = store;
     const limits = new RateLimits({ ...DEFAULT_RATES, ...options.rates });
     this.reportError = reportError;
     this.tools = { store, passwords, limits, serverInfo };

@@ -17,5 +17,7 @@ export interface Database {
   listen(listener: NoticeListener): Promise<void>;
   /** Wipes what deleted rows left behind in the database's files, as far as it can. */
   scrub(): Promise<void>;
+  /** Whether a running server has this database open. If none has, SQLite keeps them out until `close`. */
+  isServed(): Promise<boolean>;
   close(): Promise<void>;
 }

@@ -109,7 +109,7 @@ const MIGRATIONS: Record<string, Migration> = {
 /** A database's format is the number of migrations that it has had. */
 export const FORMAT = Object.keys(MIGRATIONS).length;
 
-export async function formatOf(db: Db): Promise<number> {
+async function formatOf(db: Db): Promise<number> {
   const { rows } = await sql`select name from kysely_migration`.execute(db);
   return rows.length;
 }

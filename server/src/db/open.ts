@@ -1,4 +1,4 @@
-import { accessSync, constants, mkdirSync } from 'node:fs';
+import { accessSync, constants, existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Settings } from '../settings';
 import type { Database } from './database';
@@ -22,7 +22,7 @@ export function describeLocation({ dataDir, databaseUrl }: Location): string {
   return databaseUrl ? 'PostgreSQL (DATABASE_URL)' : sqlitePathIn(dataDir);
 }
 
-function prepareFolder(dataDir: string): void {
+export function prepareFolder(dataDir: string): void {
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
     accessSync(dataDir, constants.W_OK);
@@ -43,4 +43,20 @@ export async function openDatabase(location: Location): Promise<Database> {
   } catch (error) {
     throw new Error(`Cannot open ${describeLocation(location)}: ${reasonOf(error)}`);
   }
+}
+
+export async function withDatabase<T>(
+  opening: Promise<Database>,
+  work: (database: Database) => Promise<T>,
+): Promise<T> {
+  const database = await opening;
+  return work(database).finally(() => database.close());
+}
+
+/** For commands that a mistyped folder should stop, rather than give an empty database. */
+export async function openExistingDatabase(location: Location): Promise<Database> {
+  if (!location.databaseUrl && !existsSync(sqlitePathIn(location.dataDir))) {
+    throw new Error(`There is no Game Night data in ${location.dataDir}. Name the folder with --data-dir.`);
+  }
+  return openDatabase(location);
 }

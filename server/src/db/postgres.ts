@@ -104,6 +104,13 @@ export class PostgresDatabase implements Database {
   /** PostgreSQL reclaims deleted rows in its own time. */
   async scrub(): Promise<void> {}
 
+  async isServed(): Promise<boolean> {
+    const { rows } = await sql`
+      select 1 from pg_stat_activity where datname = current_database() and application_name = ${LISTENER_NAME}
+    `.execute(this.db);
+    return rows.length > 0;
+  }
+
   async close(): Promise<void> {
     await Promise.all([this.stopHearing(), this.db.destroy()]);
   }

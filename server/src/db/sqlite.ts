@@ -1,5 +1,4 @@
 import { setImmediate } from 'node:timers/promises';
-import { Refusal } from '@game-night/core';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -16,7 +15,7 @@ interface Write {
 
 const WRITES_PER_COMMIT = 100;
 
-export function kyselyFor(file: Sqlite.Database): Db {
+function kyselyFor(file: Sqlite.Database): Db {
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 200,
     maxSize: 200_000,
@@ -80,6 +79,16 @@ export class SqliteDatabase implements Database {
     return this.read(async () => void this.file.pragma('wal_checkpoint(TRUNCATE)'));
   }
 
+  async isServed(): Promise<boolean> {
+    try {
+      this.file.exec('pragma busy_timeout = 0; pragma locking_mode = EXCLUSIVE; begin exclusive; commit');
+      return false;
+    } catch (error) {
+      if (error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY') return true;
+      throw error;
+    }
+  }
+
   async close(): Promise<void> {
     await this.draining;
     await this.db.destroy();
@@ -120,7 +129,7 @@ export class SqliteDatabase implements Database {
           published.push(notices);
         } catch (error) {
           // After some failures, a full disk among them, SQLite has dropped the whole transaction.
-          if (!(error instanceof Refusal) && !file.inTransaction) throw error;
+          if (!file.inTransaction) throw error;
           file.exec('rollback to write');
           answers.push(() => write.fail(error));
         }

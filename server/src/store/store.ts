@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { type Clock, Refusal } from '@game-night/core';
 import type { Database } from '../db/database';
 import type { Notice } from '../db/notices';
@@ -22,23 +23,41 @@ export interface Writer extends Reader {
 
 export interface StoreOptions {
   database: Database;
-  clock: ServerClock;
-  random: RandomBytes;
-  reportError(error: unknown): void;
+  clock?: ServerClock;
+  random?: RandomBytes;
+  reportError?(error: unknown): void;
+}
+
+const systemClock: ServerClock = {
+  now: Date.now,
+  after(milliseconds, run) {
+    const timer = setTimeout(run, milliseconds).unref();
+    return () => clearTimeout(timer);
+  },
+};
+
+function logError(error: unknown): void {
+  // Not the whole object: a database error also carries the values of its row.
+  console.error(new Date().toISOString(), error instanceof Error ? error.stack : error);
 }
 
 /** Runs work against the database, and turns a failure there into a refusal that clients retry. */
 export class Store {
+  readonly clock: ServerClock;
+  readonly reportError: (error: unknown) => void;
   private readonly cache = new LogCache();
 
-  constructor(private readonly options: StoreOptions) {}
+  constructor(private readonly options: StoreOptions) {
+    this.clock = options.clock ?? systemClock;
+    this.reportError = options.reportError ?? logError;
+  }
 
   read<T>(work: (reader: Reader) => Promise<T>): Promise<T> {
     return this.options.database.read((db) => work(this.readerFor(db))).catch(this.refuse);
   }
 
   async write<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
-    const { database, random } = this.options;
+    const { database, random = randomBytes } = this.options;
     try {
       const { result, logs } = await database.write(async (db, notices) => {
         const notify = (notice: Notice): void => void notices.push(notice);
@@ -57,16 +76,16 @@ export class Store {
   /** A write whose deletions must leave no trace. */
   async erase(work: (writer: Writer) => Promise<void>): Promise<void> {
     await this.write(work);
-    await this.options.database.scrub().catch(this.options.reportError);
+    await this.options.database.scrub().catch(this.reportError);
   }
 
   private readerFor(db: Db): Reader {
-    return { db, now: Math.floor(this.options.clock.now()), logs: this.cache.viewFor(db) };
+    return { db, now: Math.floor(this.clock.now()), logs: this.cache.viewFor(db) };
   }
 
   private readonly refuse = (error: unknown): never => {
     if (error instanceof Refusal) throw error;
-    this.options.reportError(error);
+    this.reportError(error);
     throw new Refusal('unavailable', 'The server cannot use its database just now. Try again shortly.');
   };
 }
