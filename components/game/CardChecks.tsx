@@ -11,7 +11,7 @@ export function CardChecks({ table: { game, play } }: { table: GameTable }): Rea
   const unfilled = isScorecard(game) ? unfilledCells(game) : [];
   const doubts = isScorecard(game) ? doubtsOf(game) : [];
   const back = {
-    label: 'Back to the card',
+    label: 'Go back',
     onPress: () => navigation.navigate('Game', { gameId: game.id }, { pop: true }),
   };
   const fill = (): void =>

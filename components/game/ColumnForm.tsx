@@ -42,7 +42,9 @@ export function ColumnForm({ table, column, onClose }: Props): ReactElement {
   const error = labelSchema.safeParse(name).error?.issues[0]?.message;
   const namesake = namesakeColumn(game, column?.id, roster, name);
   const offers = isScorecard(game) ? startingOffers(game, column?.id) : undefined;
-  const suggested = isTeam(game, column) ? [] : suggestPlayersToSeat(game, roster, typed ?? '');
+  const suggested = isTeam(game, column)
+    ? []
+    : suggestPlayersToSeat(game, roster, library.user.id, typed ?? '');
 
   /** Whatever closes the form saves it too, as one step of Undo. */
   function save(chosenName: string, ...others: Draft<GameEntry>[]): void {

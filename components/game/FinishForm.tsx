@@ -1,4 +1,4 @@
-import { type Column, type Game, isTied, placingsOf } from '@game-night/core';
+import { type Column, displayColumns, type Game, isTied, placingsOf } from '@game-night/core';
 import type { ReactElement } from 'react';
 
 import { LeaveQuestion } from '@/components/setup/LeaveQuestion';
@@ -14,6 +14,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import { useFinishForm } from '@/hooks/game/useFinishForm';
 import { useGameTable } from '@/hooks/game/useGameTable';
 import { useLeaveGuard } from '@/hooks/setup/useLeaveGuard';
+import { useSession } from '@/hooks/store/useDevice';
 
 import { CardChecks } from './CardChecks';
 import { PlacingRow } from './PlacingRow';
@@ -22,10 +23,11 @@ import { SuggestionChips } from './SuggestionChips';
 /** The placings as saving would leave them, and the keeper's last choices. */
 export function FinishForm({ game }: { game: Game }): ReactElement {
   const table = useGameTable(game);
+  const { user } = useSession();
   const form = useFinishForm(game);
   const guard = useLeaveGuard(form.isNameChanged);
   const { preview, tieBreak, setTieBreak } = form;
-  const placings = placingsOf(preview);
+  const placings = placingsOf(displayColumns(preview.columns, user));
 
   function controlOf(column: Column): ReactElement | undefined {
     const { id: columnId, name, missedPlay, alwaysPlaced, place } = column;

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import { space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import { type BoardGuard, BoardGuardContext } from '@/hooks/game/boardGuard';
 import { useGameSounds } from '@/hooks/game/useGameSounds';
 import { useGameTable } from '@/hooks/game/useGameTable';
@@ -30,13 +30,15 @@ interface Props {
 
 /** However many messages there are, the board keeps most of the screen. */
 const MESSAGES_SHARE = 0.3;
+/** In a lower window the chips take the title's place, to leave the keypad room for some rounds. */
+const ROOM_FOR_TITLE = 640;
 
 /** All that surrounds a board, and is the same for every game. */
 export function GameFrame({ game, sync }: Props): ReactElement {
   const navigation = useNavigation();
   const table = useGameTable(game);
   const isLandscape = useIsLandscape();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const guard = useRef<BoardGuard>(null);
   const [dialog, setDialog] = useState<GameDialog>();
   const [editedId, setEditedId] = useState<string>();
@@ -47,6 +49,7 @@ export function GameFrame({ game, sync }: Props): ReactElement {
   const isFullscreen = isLandscape && fullscreenInLandscape === true;
   // The scorecard's keypad runs to the edges of the screen.
   const isBare = isScorecard(game);
+  const isCramped = isBare && table.canScore && !isLandscape && height < ROOM_FOR_TITLE;
   const edited = game.columns.find(({ id }) => id === editedId);
 
   function guarded(action: keyof BoardGuard, proceed: () => void): void {
@@ -60,22 +63,24 @@ export function GameFrame({ game, sync }: Props): ReactElement {
   }
 
   const finish = (): void => guarded('finish', () => navigation.navigate('Finish', { gameId: game.id }));
-  const chips = <GameChips table={table} waiting={sync.waiting} />;
+  const chips = (
+    <GameChips table={table} waiting={sync.waiting} within={isCramped ? width - 2 * size.disc : undefined} />
+  );
   const menu = <IconButton icon="ellipsis-horizontal" label="Game menu" onPress={() => setDialog('menu')} />;
   const header = (
     <>
       {!isFullscreen && (
         <TopBar
-          title={game.name}
+          title={isCramped ? undefined : game.name}
           actions={
-            <Row>
-              {isLandscape && chips}
+            <Row gap={0}>
+              {(isLandscape || isCramped) && chips}
               {menu}
             </Row>
           }
         />
       )}
-      {!isLandscape && <View style={styles.gutter}>{chips}</View>}
+      {!isLandscape && !isCramped && <View style={styles.gutter}>{chips}</View>}
       <ScrollView
         style={{ maxHeight: height * MESSAGES_SHARE }}
         contentContainerStyle={[styles.gutter, styles.messages]}

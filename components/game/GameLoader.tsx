@@ -7,7 +7,9 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useConnection } from '@/hooks/store/useConnection';
+import { useLibrary } from '@/hooks/store/useDevice';
 import { useGame } from '@/hooks/store/useGame';
+import { showToast } from '@/services/toast';
 
 interface Props {
   gameId: string;
@@ -17,6 +19,7 @@ interface Props {
 /** Shows a game once this device has it, and until then says why not. */
 export function GameLoader({ gameId, children }: Props): ReactElement {
   const navigation = useNavigation();
+  const library = useLibrary();
   const view = useGame(gameId);
   const connection = useConnection();
   if (view.game) return children(view.game, view);
@@ -26,6 +29,11 @@ export function GameLoader({ gameId, children }: Props): ReactElement {
   const problem = (title: string, message: string, action = home): ReactElement => (
     <EmptyState icon="alert-circle-outline" title={title} message={message} action={action} />
   );
+
+  function forget(): void {
+    home.onPress();
+    library.deleteGame(gameId).catch((error: Error) => showToast(error.message));
+  }
 
   function explain(): ReactElement {
     if (replacedBy) {
@@ -39,10 +47,12 @@ export function GameLoader({ gameId, children }: Props): ReactElement {
     if (parkedBecause) return problem('This game cannot be opened', parkedBecause);
     if (phase === 'loading' || connection === 'online' || connection === 'connecting')
       return <LoadingState />;
-    if (phase === 'damaged') {
+    // A guest's game has no other copy, so one that is listed but missing was set aside at an earlier start.
+    if (phase === 'damaged' || (library.isGuest && library.games.index.rows.has(gameId))) {
       return problem(
         'This game could not be read',
         'Its data on this device is damaged and was set aside. Your other games are safe.',
+        library.isGuest ? { label: 'Remove it from my games', onPress: forget } : home,
       );
     }
     const remedy =

@@ -1,4 +1,4 @@
-import { type Game, placingsOf, rematchSetup } from '@game-night/core';
+import { displayColumns, type Game, placingsOf, rematchSetup } from '@game-night/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,12 +14,14 @@ import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { colors, fontSize, space } from '@/constants/theme';
 import { useStartGame } from '@/hooks/game/useStartGame';
+import { useSession } from '@/hooks/store/useDevice';
 import { dayLabel } from '@/utils/dates';
 
 import { PlacingRow } from './PlacingRow';
 
 export function SavedResult({ game }: { game: Game }): ReactElement {
   const navigation = useNavigation();
+  const { user } = useSession();
   const start = useStartGame();
   const footer = (
     <Row>
@@ -43,7 +45,7 @@ export function SavedResult({ game }: { game: Game }): ReactElement {
         </AppText>
         <AppText variant="small" muted center>{`${game.name} · ${dayLabel(game.info.playedAt)}`}</AppText>
       </Card>
-      {placingsOf(game).map((column) => (
+      {placingsOf(displayColumns(game.columns, user)).map((column) => (
         <PlacingRow
           key={column.id}
           line={column}

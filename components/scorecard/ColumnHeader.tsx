@@ -18,6 +18,13 @@ interface Props {
   onPress: (columnId: string) => void;
 }
 
+/** About the width of a bold letter. */
+const LETTER_WIDTH = 8.5;
+
+function wrapsBetweenWords(name: string, width: number): boolean {
+  return name.split(' ').every((word) => word.length * LETTER_WIDTH < width);
+}
+
 export const ColumnHeader = memo(function ColumnHeader(props: Props): ReactElement {
   const { id, name, isNamed, ownColor, isDealer, sittingOut, width, onPress } = props;
   const facts = [name, ownColor && 'you', isDealer && 'dealer', sittingOut && 'sitting out'];
@@ -32,7 +39,7 @@ export const ColumnHeader = memo(function ColumnHeader(props: Props): ReactEleme
         color={ownColor}
         muted={!isNamed || sittingOut}
         center
-        numberOfLines={isDealer || sittingOut || !name.includes(' ') ? 1 : 2}
+        numberOfLines={!isDealer && !sittingOut && wrapsBetweenWords(name, width) ? 2 : 1}
         style={styles.name}
       >
         {name}

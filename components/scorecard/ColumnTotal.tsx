@@ -34,7 +34,7 @@ export const ColumnTotal = memo(function ColumnTotal(props: Props): ReactElement
         color={isLeading ? colors.gold : undefined}
       />
       <AppText variant="caption" muted numberOfLines={1}>
-        {placing || ' '}
+        {placing || '\u00a0'}
       </AppText>
     </View>
   );

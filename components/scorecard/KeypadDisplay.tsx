@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   display: { minHeight: size.touch },
   inset: { paddingLeft: space.sm },
   words: { flex: 1, overflow: 'hidden' },
-  name: { flexShrink: 1, minWidth: size.icon },
-  round: { flexShrink: 0, maxWidth: '75%' },
+  name: { flexShrink: 1 },
+  round: { flexShrink: 0, maxWidth: '70%' },
   sum: { fontSize: fontSize.heading, paddingHorizontal: space.sm },
 });

@@ -57,10 +57,9 @@ export function ScoreGrid(props: Props): ReactElement {
   const isFinished = game.status === 'finished';
   const shownRounds = onCellPress ? lastOpenRound(game) : isFinished ? rounds.length : currentRound;
   const rowsAbove = columns.some((column) => column.startingScore !== null) ? 1 : 0;
-  const contentRows = rowsAbove + shownRounds;
   const rows = useScrollWindow({
     name: 'y',
-    count: contentRows,
+    count: rowsAbove + shownRounds,
     itemSize: rowHeight,
     viewport: bodyHeight,
     spare: SPARE_ROWS,
@@ -123,11 +122,12 @@ export function ScoreGrid(props: Props): ReactElement {
 
   return (
     <View
-      style={[styles.card, { minHeight: rowHeight * 2 + totalsHeight }]}
+      style={styles.card}
       // A covered screen in a browser measures as nothing.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}
     >
       <View style={[styles.totalsGround, { height: totalsHeight }]} />
+      <View style={[styles.headerGround, { height: rowHeight }]} />
       <View style={{ width: gutter }}>
         <View style={[styles.corner, { height: rowHeight }]}>
           {onAddColumn && <IconButton icon="add-circle-outline" label="Add column" onPress={onAddColumn} />}
@@ -151,11 +151,12 @@ export function ScoreGrid(props: Props): ReactElement {
         horizontal
         ref={seats.ref}
         bounces={false}
+        snapToInterval={columnWidth}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => seats.onOffset(nativeEvent.contentOffset.x)}
         contentContainerStyle={styles.sheet}
       >
-        <View style={[styles.sheet, { width: columns.length * columnWidth }]}>
+        <View style={[styles.sheet, { width: seats.length }]}>
           {own && (
             <View
               style={[
@@ -188,7 +189,7 @@ export function ScoreGrid(props: Props): ReactElement {
             onScroll={onScrollY}
             style={styles.body}
           >
-            <View style={[styles.rounds, { height: Math.max(contentRows * rowHeight, bodyHeight) }]}>
+            <View style={[styles.rounds, { height: Math.max(rows.length, bodyHeight) }]}>
               {Array.from({ length: rowsEnd - rows.first }, (_, index) => roundAt(rows.first + index))}
             </View>
           </Animated.ScrollView>
@@ -220,6 +221,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.card,
   },
+  headerGround: { position: 'absolute', left: 0, right: 0, top: 0, backgroundColor: colors.card },
   totalsGround: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.card },
   corner: { alignItems: 'center', justifyContent: 'center' },
   sheet: { flexGrow: 1 },

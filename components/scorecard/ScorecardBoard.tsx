@@ -29,8 +29,8 @@ import { ScoreGrid } from './ScoreGrid';
 /** Keys grow with the window, between the smallest target and this. */
 const MAX_KEY_HEIGHT = 64;
 const KEY_SHARE = 0.06;
-/** Below this height, the keypad beside the grid leaves no room for the actions under it. */
-const ROOM_FOR_ACTIONS = 380;
+/** What the keypad's display, its gaps and the actions above it need, besides the keys. */
+const AROUND_KEYS = 124;
 
 export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement {
   const { game, columns, myColumnId, canScore, play, onColumnPress, actions } = props;
@@ -43,6 +43,7 @@ export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement
   const [review, setReview] = useState<{ first?: CellRef; then?: () => void }>();
   const [isAdding, setIsAdding] = useState(false);
   const [isHidden, setIsHidden] = useState(false);
+  const [boardHeight, setBoardHeight] = useState(height);
   useScoreKeys(controls, canScore);
 
   useBoardGuard({
@@ -85,13 +86,17 @@ export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement
     };
   const isSideBySide = isLandscape && canScore;
   const hasKeypad = canScore && (isSideBySide || !isHidden);
-  const hasActionsAside = isSideBySide && height >= ROOM_FOR_ACTIONS;
+  const keyHeight = Math.round(Math.min(Math.max(height * KEY_SHARE, size.touch), MAX_KEY_HEIGHT));
+  const hasActionsAside = isSideBySide && boardHeight - insets.bottom >= 4 * keyHeight + AROUND_KEYS;
   const clearance = { paddingBottom: insets.bottom + space.sm };
   const isFirst = ({ columnId, round }: CellRef): boolean =>
     columnId === review?.first?.columnId && round === review.first.round;
 
   return (
-    <View style={[styles.board, isSideBySide && [styles.sideBySide, clearance]]}>
+    <View
+      onLayout={({ nativeEvent }) => setBoardHeight(nativeEvent.layout.height)}
+      style={[styles.board, isSideBySide && [styles.sideBySide, clearance]]}
+    >
       <View style={[styles.card, !isSideBySide && [styles.gutter, !hasKeypad && clearance]]}>
         <ScoreGrid
           game={game}
@@ -118,11 +123,7 @@ export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement
               target={target}
               onHide={isSideBySide ? undefined : () => controls.save() && setIsHidden(true)}
             />
-            <Keypad
-              controls={controls}
-              keyHeight={Math.round(Math.min(Math.max(height * KEY_SHARE, size.touch), MAX_KEY_HEIGHT))}
-              disabled={!cursor}
-            />
+            <Keypad controls={controls} keyHeight={keyHeight} disabled={!cursor} />
           </View>
         </View>
       )}

@@ -17,6 +17,8 @@ interface ScrollWindow {
   first: number;
   /** One past the last item to draw. */
   end: number;
+  /** The content's length, with room for the last items to scroll into line. */
+  length: number;
   onOffset(offset: number): void;
 }
 
@@ -32,21 +34,21 @@ export function useScrollWindow({ name, count, itemSize, viewport, spare, focus 
   useLayoutEffect(() => {
     if (focus === undefined) return undefined;
     const near = focus * itemSize;
-    // Half of the next item shows too, as a sign that there is more.
-    const peek = Math.min(itemSize / 2, Math.max(viewport - itemSize, 0) / 2);
-    const wanted = Math.min(Math.max(offset.current, near + itemSize + peek - viewport), near - peek);
-    const target = Math.max(Math.min(wanted, count * itemSize - viewport), 0);
-    if (Math.abs(target - offset.current) < 1) return undefined;
+    if (near > offset.current - 1 && near + itemSize < offset.current + viewport + 1) return undefined;
+    // It stops on a whole item, since a number cut off at its start reads as another number.
+    const fitting = Math.max(Math.floor(viewport / itemSize), 1);
+    const target = near < offset.current ? near : Math.max(focus + 1 - fitting, 0) * itemSize;
     setStart(strideAt(target, itemSize));
     // On a phone the content has its new size only after the next layout.
     const frame = requestAnimationFrame(() => ref.current?.scrollTo({ [name]: target, animated: false }));
     return () => cancelAnimationFrame(frame);
-  }, [name, focus, count, itemSize, viewport]);
+  }, [name, focus, itemSize, viewport]);
 
   return {
     ref,
     first: Math.max(Math.min(start, count) - spare, 0),
     end: Math.min(start + STRIDE + Math.ceil(viewport / itemSize) + spare, count),
+    length: count * itemSize + (count * itemSize > viewport ? viewport % itemSize : 0),
     onOffset(next) {
       offset.current = next;
       setStart(strideAt(next, itemSize));

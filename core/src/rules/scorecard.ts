@@ -121,9 +121,11 @@ function dealerOf(
       0,
     ) - 1;
   for (let round = firstRound; round <= currentRound; round++) {
-    const past = round < currentRound ? state.rounds[round - 1] : undefined;
+    // A round that has begun was dealt by someone who was there, whoever has joined since.
+    const begun = state.rounds[round - 1];
+    const chosenId = round === state.dealer?.round ? state.dealer.columnId : undefined;
     const canDeal = ({ id }: TableColumn): boolean =>
-      past ? past.cells.has(id) || (past.present.has(id) && playingIds.has(id)) : playingIds.has(id);
+      (!begun || begun.present.has(id) || id === chosenId) && (playingIds.has(id) || !!begun?.cells.has(id));
     const from = seat;
     const after = columns.findIndex((column, index) => index > from && canDeal(column));
     seat = after >= 0 ? after : columns.findIndex(canDeal);

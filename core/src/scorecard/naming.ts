@@ -39,11 +39,17 @@ export function namesakeColumn(
   });
 }
 
-/** Roster players who have no column yet, and whose name holds what is typed. */
-export function suggestPlayersToSeat({ columns }: Game, roster: Roster | undefined, typed: string): Player[] {
+/** Other players who have no column yet, and whose name holds what is typed. The user claims theirs. */
+export function suggestPlayersToSeat(
+  { columns }: Game,
+  roster: Roster | undefined,
+  userId: string,
+  typed: string,
+): Player[] {
   const seated = new Set(columns.flatMap((column) => roster?.playersIn(column) ?? []));
   const key = nameKey(typed);
   return (roster?.players ?? [])
+    .filter((player) => player.linkedUserId !== userId)
     .filter((player) => !player.retired && !seated.has(player) && nameKey(player.name).includes(key))
     .slice(0, MAX_SUGGESTED);
 }

@@ -1,6 +1,7 @@
 import type { Column, Game } from '../game/types';
 import type { Group } from '../group/replay';
 import type { User } from '../model/account';
+import { PLAYER_COLORS } from '../model/colors';
 import type { GameSummary } from '../model/game';
 import { gameKey } from '../model/names';
 import { listed } from '../model/wording';
@@ -12,11 +13,21 @@ export function ownColumnId(columns: readonly Column[], userId: string): string 
   return (claimed ?? columns.find((column) => column.userIds.includes(userId)))?.id;
 }
 
-/** The user's column first, in their colour; the rest keep the stored order. */
-export function displayColumns(columns: readonly Column[], user: Pick<User, 'id' | 'color'>): Column[] {
+/** The user's column first, in a colour that is theirs alone; the rest keep the stored order. */
+export function displayColumns(
+  columns: readonly Column[],
+  user: Pick<User, 'id' | 'color'>,
+): readonly Column[] {
   const ownId = ownColumnId(columns, user.id);
-  const own = columns.filter(({ id }) => id === ownId).map((column) => ({ ...column, color: user.color }));
-  return [...own, ...columns.filter(({ id }) => id !== ownId)];
+  const own = columns.find(({ id }) => id === ownId);
+  if (!own) return columns;
+  const others = columns.filter((column) => column !== own);
+  const taken = new Set([user.color, ...others.map(({ color }) => color)]);
+  const free = PLAYER_COLORS.find(({ hex }) => !taken.has(hex))?.hex ?? user.color;
+  return [
+    { ...own, color: user.color },
+    ...others.map((column) => (column.color === user.color ? { ...column, color: free } : column)),
+  ];
 }
 
 /** The stored order with one column moved a seat; undefined when it is already at that end. */
