@@ -18,7 +18,7 @@ function explain(isHeld: boolean, isTaken: boolean, canShare: boolean): string {
   if (isTaken) return 'This column is already claimed. If that is a mistake, the scorekeeper can clear it.';
   return canShare
     ? 'Your column comes first, in your colour, and the result goes into your history.'
-    : 'Your column comes first, in your colour, on this screen only. The result is kept for those signed in to this game’s server.';
+    : 'Your column comes first, in your colour, on this screen only. To keep the result in your history, sign in to this game’s server first.';
 }
 
 export function ClaimDialog({ column, watched, onClose }: Props): ReactElement {

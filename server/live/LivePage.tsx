@@ -22,9 +22,9 @@ export function LivePage(): JSX.Element {
 
   // The wide layout sizes its type from these, so that every player fits without scrolling.
   const counts = board && {
-    '--lines': board.columns.length + (board.figure ? 2 : 0),
+    '--lines': board.columns.length,
     '--columns': board.columns.length,
-    '--rows': board.rows.length,
+    '--rows': board.rows.length + (board.figure ? 4 : 0),
   };
 
   return (
@@ -62,6 +62,11 @@ export function LivePage(): JSX.Element {
               {board.status !== 'finished' && connection === 'live' && <b class="badge">LIVE</b>}
             </div>
             <div class="board">
+              {board.figure && (
+                <p class="card figure">
+                  <span>{board.figure.label}</span> <b class="score">{board.figure.value}</b>
+                </p>
+              )}
               <Standings board={board} />
               {board.rows.length > 0 && <ScoreSheet board={board} />}
             </div>

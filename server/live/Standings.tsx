@@ -5,14 +5,8 @@ import { initialOf } from '../../utils/initial';
 import { standingsOf } from '../../utils/liveView';
 
 export function Standings({ board }: { board: Board }): JSX.Element {
-  const { figure } = board;
   return (
     <section class="standings" aria-label="Standings" tabIndex={0}>
-      {figure && (
-        <p class="card figure">
-          <span>{figure.label}</span> <b class="score">{figure.value}</b>
-        </p>
-      )}
       <ol>
         {standingsOf(board).map(({ column, place, note, leads }) => (
           <li key={column.id} class="card">

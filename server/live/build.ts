@@ -1,9 +1,11 @@
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { basename, extname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 
-import { build } from 'esbuild';
+import { build, type Plugin } from 'esbuild';
+import subsetFont from 'subset-font';
 
 import { colors, gradients } from '../../constants/theme';
 
@@ -17,6 +19,24 @@ function themeVariables(): string {
   const declarations = Object.entries(values).map(([name, value]) => `--${name}:${value}`);
   return `:root{${declarations.join(';')}}`;
 }
+
+const SCORE_FONT = '@expo-google-fonts/space-mono/700Bold/SpaceMono_700Bold.ttf';
+const SCORE_CHARACTERS = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ ,./+-–·()';
+/** The font's copyright and licence notices. */
+const KEPT_NAMES = [0, 13, 14];
+
+/** Makes the stylesheet's font: Space Mono, cut down to what scores and codes use. */
+const scoreFont: Plugin = {
+  name: 'score-font',
+  setup(bundle) {
+    bundle.onResolve({ filter: /\.woff2$/ }, ({ path }) => ({ path, namespace: 'font' }));
+    bundle.onLoad({ filter: /./, namespace: 'font' }, async () => {
+      const whole = await readFile(createRequire(import.meta.url).resolve(SCORE_FONT));
+      const options = { targetFormat: 'woff2' as const, preserveNameIds: KEPT_NAMES, noLayoutClosure: true };
+      return { contents: await subsetFont(whole, SCORE_CHARACTERS, options), loader: 'file' };
+    });
+  },
+};
 
 async function write(file: string, content: Uint8Array | string): Promise<void> {
   await writeFile(file, content);
@@ -37,6 +57,7 @@ export async function buildLivePage(outDir: string): Promise<void> {
     banner: { css: themeVariables() },
     // A TV's browser is years behind a phone's.
     target: ['chrome79', 'safari14', 'firefox78'],
+    plugins: [scoreFont],
     bundle: true,
     minify: true,
     write: false,

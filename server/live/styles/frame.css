@@ -1,4 +1,11 @@
-/* The colour variables come from constants/theme.ts, through build.ts. */
+/* build.ts supplies the font, and the colour variables from constants/theme.ts. */
+@font-face {
+  font-family: 'Space Mono';
+  font-weight: 700;
+  font-display: swap;
+  src: url('space-mono.woff2');
+}
+
 * {
   box-sizing: border-box;
   margin: 0;

@@ -40,14 +40,26 @@
   }
 
   .board {
-    display: flex;
+    display: grid;
     flex: 1;
+    grid-column-gap: 1rem;
+    grid-template: 'standings figure' auto 'standings sheet' minmax(0, 1fr) / minmax(0, 5fr) minmax(0, 6fr);
     min-height: 0;
+  }
+
+  .figure {
+    grid-area: figure;
+    padding: 0.4em;
+    font-size: 1.75rem;
+  }
+
+  .standings:only-child {
+    grid-column-end: -1;
   }
 
   .standings {
     display: flex;
-    flex: 5 1 0;
+    grid-area: standings;
     flex-direction: column;
     overflow: auto;
     font-size: max(0.8rem, min(2.3rem, 20vh / var(--lines)));
@@ -79,10 +91,8 @@
 
   .sheet {
     display: flex;
-    flex: 6 1 0;
+    grid-area: sheet;
     flex-direction: column;
-    min-width: 0;
-    margin-left: 1rem;
     font-size: max(0.8rem, min(1.6rem, 12vw / (var(--columns) + 1), 36vh / (var(--rows) + 3)));
   }
 
@@ -93,6 +103,10 @@
   th,
   td {
     padding: 0.3em;
+  }
+
+  tbody td {
+    height: 1.85em;
   }
 
   thead,
