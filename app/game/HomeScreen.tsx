@@ -2,8 +2,10 @@ import { QUICK_SETUP } from '@game-night/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { ProfilePill } from '@/components/account/ProfilePill';
 import { GameCard } from '@/components/game/GameCard';
 import { ResultCard } from '@/components/game/ResultCard';
+import { RivalryBand } from '@/components/stats/RivalryBand';
 import { Notices } from '@/components/sync/Notices';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -33,7 +35,8 @@ export function HomeScreen(): ReactElement {
     />
   );
   const band = (
-    <HeaderBand>
+    <HeaderBand trailing={<ProfilePill />}>
+      <RivalryBand />
       <Row>
         <Button grow variant="solid" icon="flash" label="Quick Game" onPress={() => start(QUICK_SETUP)} />
         <Button grow icon="qr-code-outline" label="Join" onPress={() => navigation.navigate('Join')} />
@@ -47,6 +50,7 @@ export function HomeScreen(): ReactElement {
         <Banner
           icon="cloud-offline-outline"
           message="You were signed out. Your games sync when you sign in."
+          action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
         />
       )}
       {active.length + finished.length === 0 && (

@@ -1,42 +1,52 @@
 import { isScorecard } from '@game-night/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { GameRulesButton } from '@/components/group/GameRulesButton';
 import { SyncChip } from '@/components/sync/SyncChip';
 import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Row';
 import { space } from '@/constants/theme';
 import type { GameTable } from '@/hooks/game/useGameTable';
 
 interface Props {
   table: GameTable;
   waiting: number;
-  /** A width that they must share on one line. */
-  within?: number;
+  maxWidth: number;
+  /** Uses fewer words. */
+  isShort: boolean;
 }
 
-export function GameChips({ table: { game, canScore, play }, waiting, within }: Props): ReactElement {
+/** One line that scrolls: if it wrapped, the board would jump whenever the sync chip's words changed. */
+export function GameChips({
+  table: { game, canScore, play },
+  waiting,
+  maxWidth,
+  isShort,
+}: Props): ReactElement {
   const isHigh = game.winDirection === 'high';
   const side = isHigh ? 'High' : 'Low';
   const flip = (): void => void play({ kind: 'direction', winDirection: isHigh ? 'low' : 'high' });
   return (
-    <Row wrap={!within} gap={0} style={[styles.chips, { maxWidth: within }]}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={{ maxWidth }}
+      contentContainerStyle={styles.chips}
+    >
       {isScorecard(game) && (
         <Chip
           icon={isHigh ? 'arrow-up' : 'arrow-down'}
-          label={within ? side : `${side} wins`}
+          label={isShort ? side : `${side} wins`}
           aria-label={`${side} wins`}
           onPress={canScore ? flip : undefined}
         />
       )}
-      <View style={styles.sync}>
-        <SyncChip waiting={waiting} />
-      </View>
-    </Row>
+      <GameRulesButton game={game} />
+      <SyncChip waiting={waiting} />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  sync: { flexShrink: 1 },
-  chips: { columnGap: space.xs },
+  chips: { gap: space.xs },
 });

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { MoveToGroupDialog } from '@/components/group/MoveToGroupDialog';
+import { BroadcastDialog } from '@/components/live/BroadcastDialog';
 import type { GameTable } from '@/hooks/game/useGameTable';
 
 import { DealerMenu } from './DealerMenu';
@@ -24,6 +26,8 @@ export function GameDialogs({ table, open, onOpen }: Props): ReactElement {
     <>
       {open === 'menu' && <GameMenu table={table} onOpen={onOpen} onClose={close} />}
       {open === 'dealer' && table.canScore && <DealerMenu table={table} onClose={close} />}
+      {open === 'broadcast' && <BroadcastDialog game={game} onClose={close} />}
+      {open === 'move' && <MoveToGroupDialog game={game} onClose={close} />}
       {open === 'takeOver' && <TakeOverDialog table={table} onClose={close} />}
       {open === 'late' && table.isKeeper && <LateEntriesDialog table={table} onClose={close} />}
       {open === 'remove' && <RemoveFromGroupDialog game={game} onClose={close} />}

@@ -30,7 +30,7 @@ interface Props {
 
 /** However many messages there are, the board keeps most of the screen. */
 const MESSAGES_SHARE = 0.3;
-/** In a lower window the chips take the title's place, to leave the keypad room for some rounds. */
+/** In a lower window the board needs the title's room: a sideways phone, or a small one with the keypad. */
 const ROOM_FOR_TITLE = 640;
 
 /** All that surrounds a board, and is the same for every game. */
@@ -46,7 +46,7 @@ export function GameFrame({ game, sync }: Props): ReactElement {
   useGameSounds(game.id);
 
   const { Board, fullscreenInLandscape } = boardFor(rulesKeyOf(game.type));
-  const isFullscreen = isLandscape && fullscreenInLandscape === true;
+  const isFullscreen = isLandscape && height < ROOM_FOR_TITLE && fullscreenInLandscape === true;
   // The scorecard's keypad runs to the edges of the screen.
   const isBare = isScorecard(game);
   const isCramped = isBare && table.canScore && !isLandscape && height < ROOM_FOR_TITLE;
@@ -64,7 +64,12 @@ export function GameFrame({ game, sync }: Props): ReactElement {
 
   const finish = (): void => guarded('finish', () => navigation.navigate('Finish', { gameId: game.id }));
   const chips = (
-    <GameChips table={table} waiting={sync.waiting} within={isCramped ? width - 2 * size.disc : undefined} />
+    <GameChips
+      table={table}
+      waiting={sync.waiting}
+      isShort={isCramped}
+      maxWidth={isCramped ? width - 2 * size.disc : isLandscape ? width / 2 : width}
+    />
   );
   const menu = <IconButton icon="ellipsis-horizontal" label="Game menu" onPress={() => setDialog('menu')} />;
   const header = (

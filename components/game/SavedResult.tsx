@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { NextInNight } from '@/components/playlist/NextInNight';
+import { ShareResult } from '@/components/share/ShareResult';
 import { Notices } from '@/components/sync/Notices';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -44,7 +45,9 @@ export function SavedResult({ game }: { game: Game }): ReactElement {
           {game.headline}
         </AppText>
         <AppText variant="small" muted center>{`${game.name} · ${dayLabel(game.info.playedAt)}`}</AppText>
+        <ShareResult game={game} />
       </Card>
+      <NextInNight game={game} />
       {placingsOf(displayColumns(game.columns, user)).map((column) => (
         <PlacingRow
           key={column.id}
@@ -52,11 +55,10 @@ export function SavedResult({ game }: { game: Game }): ReactElement {
           note={column.place === null ? 'Missed part of the game' : undefined}
         />
       ))}
-      <NextInNight game={game} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  winner: { alignItems: 'center', gap: space.xs },
+  winner: { alignItems: 'center', gap: space.sm },
 });
