@@ -1,6 +1,6 @@
-import { byPlace } from '../game/placings';
 import type { Game } from '../game/types';
 import { formatNumber, ordinal } from '../model/wording';
+import { placingsOf } from '../scorecard/finishing';
 
 export interface SharedResult {
   title: string;
@@ -15,16 +15,14 @@ export function sharedResult(game: Game, day: string): SharedResult {
     title: game.name,
     subtitle: game.winDirection === 'low' ? `${day} · low score wins` : day,
     headline: game.headline,
-    lines: byPlace(game.columns.filter(({ isSpare }) => !isSpare)).map(
-      ({ id, place, name, color, total }) => ({
-        id,
-        place: place === null ? '–' : ordinal(place),
-        name,
-        color,
-        total: formatNumber(total),
-        isWinner: place === 1,
-      }),
-    ),
+    lines: placingsOf(game).map(({ id, place, name, color, total }) => ({
+      id,
+      place: place === null ? '–' : ordinal(place),
+      name,
+      color,
+      total: formatNumber(total),
+      isWinner: place === 1,
+    })),
   };
 }
 
