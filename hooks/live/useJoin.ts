@@ -1,7 +1,8 @@
-import { CODE_RULE, readLiveCode, Refusal } from '@game-night/core';
+import { CODE_RULE, readInvite, readLiveCode, Refusal } from '@game-night/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
+import { useOpenInvite } from '@/hooks/group/useOpenInvite';
 import { useDevice } from '@/hooks/store/useDevice';
 
 import { serverInfoQuery } from './useShareAddress';
@@ -11,6 +12,7 @@ export function useJoin(): UseMutationResult<void, Error, string> {
   const device = useDevice();
   const navigation = useNavigation();
   const queries = useQueryClient();
+  const openInvite = useOpenInvite();
 
   /** The device's own server may go by another address in links, such as its Wi-Fi one. */
   async function otherServer(origin: string | undefined): Promise<string | undefined> {
@@ -21,6 +23,8 @@ export function useJoin(): UseMutationResult<void, Error, string> {
 
   return useMutation({
     async mutationFn(text: string) {
+      const invite = readInvite(text);
+      if (invite) return openInvite(invite);
       const link = readLiveCode(text);
       if (!link)
         throw new Refusal('invalid', /:\/\//.test(text) ? 'That is not a Game Night link.' : CODE_RULE);
