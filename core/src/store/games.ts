@@ -48,9 +48,8 @@ export class Games {
     return listJournals(this.disk, GAME_FOLDER).ids;
   }
 
-  isHeld(id: string): boolean {
-    return this.disk.has(`${GAME_FOLDER}/${id}`) || this.opened.get(id)?.state.info !== undefined;
-  }
+  readonly isHeld = (id: string): boolean =>
+    this.disk.has(`${GAME_FOLDER}/${id}`) || this.opened.get(id)?.state.info !== undefined;
 
   /** The log, whether or not it has been read yet. */
   log(id: string): GameLog {
@@ -89,7 +88,7 @@ export class Games {
 
   /** Takes in the server's summary, unless this device knows more. */
   receiveSummary(summary: GameSummary): void {
-    this.index.set(summary.id, { summary, serverHead: summary.head });
+    this.index.receive(summary.groupId, summary.id, summary);
     const log = this.opened.get(summary.id);
     if (!log?.isLoaded) return;
     log.gone = undefined;

@@ -22,7 +22,7 @@ async function copyInto<Entry extends Stamped, Info>(
       entry: { ...entry, authorId: library.user.id, seq: undefined, receivedAt: undefined, term: undefined },
     }));
   const saved = target.record(target.state.info ? records : [{ state: { info } }, ...records]);
-  if (!(await library.announce(target.id, saved))) {
+  if (!(await (records.length > 0 ? library.announce(target.id, saved) : saved))) {
     throw new Refusal('unavailable', 'This device’s storage is full. Free some space and try again.');
   }
 }
@@ -38,6 +38,7 @@ async function keepPersonalCopy(library: Library, log: GameLog): Promise<string 
   const copy = await library.games.load(personalCopyId(log.id, userId));
   const { game } = log.view.get();
   if (!game) return undefined;
+  copy.gone = undefined;
   const isOwnToSend = ({ kind, authorId }: LoggedGameEntry): boolean =>
     kind === 'claim' ? authorId === userId : kind !== 'takeover' && kind !== 'review';
   const info = {
@@ -73,15 +74,13 @@ export async function releaseGroup(library: Library, group: GroupLog): Promise<n
   const leaving = [...games.opened.values()].filter((log) => log.state.info?.groupId === group.id);
   let kept = 0;
   for (const id of new Set([...games.idsIn(group.id), ...leaving.map((log) => log.id)])) {
-    if (!games.isHeld(id) && !games.opened.has(id)) {
-      games.index.set(id, undefined);
-      continue;
-    }
+    if (!games.isHeld(id) && !games.opened.has(id)) continue;
     const log = await games.load(id);
     const hadNotArrived = log.state.info && log.state.info.groupId !== group.id;
     if (hadNotArrived) await library.announce(id, log.record([{ state: { move: null } }]));
     else if (await releaseGame(library, log, !library.isGuest)) kept += 1;
   }
+  games.index.forgetGroup(group.id, games.isHeld);
   games.index.cursors.delete(group.id);
   await games.settle();
   await group.erase();

@@ -75,6 +75,11 @@ export class Library {
       );
     }
     library.setUser(user);
+    // A crash can remove a group but leave what was read of its games.
+    for (const id of [...index.cursors.keys()].filter((id) => !library.groupLogs.get(id)?.state.info)) {
+      index.forgetGroup(id, library.games.isHeld);
+      index.cursors.delete(id);
+    }
     await library.games.resume();
     return library;
   }

@@ -8,6 +8,8 @@ export interface IndexRow {
   summary: GameSummary;
   /** The `head` of the server's own summary, once it has sent one. */
   serverHead?: number;
+  /** What other groups last said of it. While a game moves, their changes can arrive in either order. */
+  elsewhere?: GameSummary[];
 }
 
 const cursorSchema = z.object({ after: z.int(), afterId: z.string().optional() });
@@ -16,6 +18,8 @@ export type FeedCursor = z.infer<typeof cursorSchema>;
 /** Rows are spread over buckets, so that one change rewrites a small part of a long history. */
 const BUCKETS = 32;
 const CURSORS_KEY = 'cursors';
+/** Matches nothing on the server, so the group's changes are read again from the start. */
+const LOST_CURSOR: FeedCursor = { after: 1, afterId: 'lost' };
 const cursorsSchema = z.array(z.tuple([z.string(), cursorSchema]));
 // A glance only: the full schema on thousands of rows would slow every start.
 const bucketSchema = z.array(z.custom<IndexRow>((row) => Array.isArray((row as IndexRow).summary.placings)));
@@ -39,7 +43,7 @@ export class SummaryIndex {
   readonly rows = new Map<string, IndexRow>();
   readonly cursors = new Map<string, FeedCursor>();
   private readonly dirty = new Set<number>();
-  private storedCursors = '[]';
+  private storedCursors = new Map<string, FeedCursor>();
   private isUnpublished = false;
   private readonly saver: Saver;
 
@@ -52,11 +56,11 @@ export class SummaryIndex {
     const keys = disk.keysUnder('summaries/');
     const buckets = await Promise.all(keys.map((key) => readJson(disk, key, bucketSchema.parse)));
     for (const row of buckets.flatMap((rows) => rows ?? [])) index.rows.set(row.summary.id, row);
-    // After losing a bucket, read every group's changes again from the start.
-    if (buckets.includes(undefined)) await disk.remove([CURSORS_KEY]);
     const cursors = (await readJson(disk, CURSORS_KEY, cursorsSchema.parse)) ?? [];
-    for (const [groupId, cursor] of cursors) index.cursors.set(groupId, cursor);
-    index.storedCursors = JSON.stringify(cursors);
+    index.storedCursors = new Map(cursors);
+    const isWhole = !buckets.includes(undefined);
+    for (const [groupId, cursor] of cursors) index.cursors.set(groupId, isWhole ? cursor : LOST_CURSOR);
+    if (!isWhole) await index.commit();
     return index;
   }
 
@@ -67,6 +71,27 @@ export class SummaryIndex {
     else this.rows.delete(gameId);
     this.dirty.add(bucketOf(gameId));
     this.isUnpublished = true;
+  }
+
+  /** Takes in what a group's changes say of a game: its summary, or with null that it has left the group. */
+  receive(groupId: string | null, gameId: string, latest: GameSummary | null): void {
+    const row = this.rows.get(gameId);
+    if (!latest && row?.summary.groupId !== groupId && !row?.elsewhere) return;
+    const reported = row?.serverHead === undefined ? [] : [row.summary, ...(row.elsewhere ?? [])];
+    const others = reported.filter((summary) => summary.groupId !== groupId);
+    const [summary, ...elsewhere] = latest ? [latest, ...others] : others;
+    this.set(
+      gameId,
+      summary && { summary, serverHead: summary.head, ...(elsewhere.length > 0 && { elsewhere }) },
+    );
+  }
+
+  /** Forgets all that a group's changes said, except of the games whose logs are on the device. */
+  forgetGroup(groupId: string | null, isHeld: (gameId: string) => boolean): void {
+    for (const [gameId, { summary }] of this.rows) {
+      if (!isHeld(gameId)) this.receive(groupId, gameId, null);
+      else if (summary.groupId === groupId) this.set(gameId, { summary });
+    }
   }
 
   publish(): void {
@@ -80,19 +105,30 @@ export class SummaryIndex {
     return this.saver.save();
   }
 
-  /** Cursors go last, so that a crash repeats changes rather than skips them. */
+  /** A cursor that is moving is stored as lost until its rows are in, since no write covers both. */
   private async write(): Promise<void> {
-    const cursors = JSON.stringify([...this.cursors]);
+    const cursors = new Map(this.cursors);
     const buckets = new Map([...this.dirty].map((bucket): [number, IndexRow[]] => [bucket, []]));
     if (buckets.size > 0) for (const [gameId, row] of this.rows) buckets.get(bucketOf(gameId))?.push(row);
     this.dirty.clear();
+    const isSettled = ([groupId, cursor]: [string, FeedCursor]): boolean =>
+      JSON.stringify(cursor) === JSON.stringify(this.storedCursors.get(groupId));
+    const meanwhile = [...cursors].map((pair) =>
+      isSettled(pair) ? pair : ([pair[0], LOST_CURSOR] as const),
+    );
     try {
+      if (buckets.size > 0) await this.storeCursors(new Map(meanwhile));
       for (const [bucket, rows] of buckets) await this.disk.set(bucketKey(bucket), JSON.stringify(rows));
     } catch (error) {
       for (const bucket of buckets.keys()) this.dirty.add(bucket);
       throw error;
     }
-    if (cursors !== this.storedCursors) await this.disk.set(CURSORS_KEY, cursors);
+    await this.storeCursors(cursors);
+  }
+
+  private async storeCursors(cursors: Map<string, FeedCursor>): Promise<void> {
+    const text = JSON.stringify([...cursors]);
+    if (text !== JSON.stringify([...this.storedCursors])) await this.disk.set(CURSORS_KEY, text);
     this.storedCursors = cursors;
   }
 }

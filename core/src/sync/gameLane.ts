@@ -73,7 +73,7 @@ async function answerRefusal(context: SyncContext, log: GameLog, refusal: Refusa
     if (info) void log.doubt();
     return log.park(refusal.message);
   }
-  if (await releaseGame(library, log, holdsUnsent)) {
+  if (await releaseGame(library, log, refusal.code === 'forbidden')) {
     library.notify('A game that you were scoring left its group. You keep a copy of it.');
   }
 }

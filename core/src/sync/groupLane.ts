@@ -11,10 +11,8 @@ const RECENT_GAMES = 50;
 /** After a restore, each log held here is checked against the server's, and other summaries are read anew. */
 async function distrustGames({ library, lanes }: SyncContext, groupId: string | null): Promise<void> {
   const { games } = library;
-  for (const id of games.idsIn(groupId)) {
-    const row = games.index.rows.get(id);
-    games.index.set(id, row && games.isHeld(id) ? { summary: row.summary } : undefined);
-    if (!games.isHeld(id)) continue;
+  games.index.forgetGroup(groupId, games.isHeld);
+  for (const id of games.idsIn(groupId).filter(games.isHeld)) {
     await (await games.load(id)).doubt();
     lanes.kick(id);
   }
@@ -28,7 +26,7 @@ async function readChanges(context: SyncContext, id: string): Promise<void> {
   if (groupId !== null && !index.cursors.has(id)) {
     // Changes come oldest first, and a new member should not wait for years of them.
     const recent = await call('listGames', { query: { groupId, limit: RECENT_GAMES } });
-    for (const summary of recent.games) if (!games.isHeld(summary.id)) index.set(summary.id, { summary });
+    for (const summary of recent.games) if (!index.rows.has(summary.id)) index.set(summary.id, { summary });
     index.publish();
   }
 
@@ -38,7 +36,7 @@ async function readChanges(context: SyncContext, id: string): Promise<void> {
     for (const { gameId, summary } of page.changes) {
       const wasHere = index.rows.get(gameId)?.summary.groupId === groupId;
       if (summary) games.receiveSummary(summary);
-      else if (wasHere && !games.isHeld(gameId)) index.set(gameId, undefined);
+      else if (!games.isHeld(gameId)) index.receive(groupId, gameId, null);
 
       // A held log is kept current, so that it reads true offline. Its own lane learns where it has gone.
       const log = games.opened.get(gameId);

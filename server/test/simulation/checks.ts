@@ -16,15 +16,11 @@ function mayStayParked(world: World, logId: string): boolean {
   return world.wasRestored || world.ended.has(logId);
 }
 
-export function isDrained(library: Library): boolean {
-  return logsOf(library).every((log) => !log.owesServer || log.sync.parkedBecause !== undefined);
-}
-
 /** Returns the entries that the phone keeps and shows as not sent. */
 export function checkQueues(world: World, phone: Phone, library: Library): string[] {
-  assert(isDrained(library), `${phone.name}: a queue did not drain`);
   return logsOf(library).flatMap((log) => {
     const { parkedBecause, refused } = log.sync;
+    assert(!log.owesServer || parkedBecause, `${phone.name}: the queue of ${log.id} did not drain`);
     const trouble = parkedBecause ?? refused[0]?.reason;
     assert(!trouble || mayStayParked(world, log.id), `${phone.name}: ${log.id} was refused: ${trouble}`);
     return [...(parkedBecause ? log.entries.keys() : []), ...log.refused.keys()];
@@ -90,10 +86,13 @@ export async function checkListsAgree(world: World, phone: Phone, person: Person
 
   const { games } = await read('listGames', { query: { limit: 500 } });
   // The server does not announce each score of a game in progress.
+  // A restore can bring back a game that the phone saw go, deleted or replaced by a copy. It need not list that.
+  const isRevived = (id: string) =>
+    world.wasRestored && (world.ended.has(id) || library.games.isHeld(personalCopyId(id, person.id)));
   const settled = (summaries: typeof games) =>
     byId(
       summaries
-        .filter(({ id }) => !isParked(id))
+        .filter(({ id }) => !isParked(id) && !isRevived(id))
         .map((game) =>
           game.status === 'finished' ? game : { id: game.id, groupId: game.groupId, status: game.status },
         ),
@@ -103,7 +102,7 @@ export async function checkListsAgree(world: World, phone: Phone, person: Person
     settled(games),
     `${phone.name}: history differs`,
   );
-  return games.map(({ id }) => id);
+  return games.map(({ id }) => id).filter((id) => !isRevived(id));
 }
 
 export async function checkGameAgrees(world: World, phone: Phone, person: Person, id: string): Promise<void> {

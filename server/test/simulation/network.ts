@@ -28,7 +28,10 @@ export class Network {
   isDown = false;
   private readonly sockets = new Set<{ isSilent: boolean; sever(): void }>();
 
-  constructor(private readonly world: World) {}
+  constructor(
+    private readonly world: World,
+    private readonly name: string,
+  ) {}
 
   /** Open sockets stop carrying anything, and say nothing of it. */
   silenceSockets(): void {
@@ -85,11 +88,23 @@ export class Network {
         token,
         address: 'phone',
       });
-      this.world.trace(route.name, params?.id, query && JSON.stringify(query), 'ok');
+      this.world.trace(
+        this.name,
+        route.name,
+        params?.id ?? (body as { id?: string })?.id,
+        query && JSON.stringify(query),
+        'ok',
+      );
       return { status: 200, body: overTheWire(reply) };
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      this.world.trace(route.name, params?.id, error.code, error.message);
+      this.world.trace(
+        this.name,
+        route.name,
+        params?.id ?? (body as { id?: string })?.id,
+        error.code,
+        error.message,
+      );
       return {
         status: error.status,
         body: { error: error.code, message: error.message, entryId: error.entryId },

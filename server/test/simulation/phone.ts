@@ -26,7 +26,7 @@ export class Phone {
     /** Who signs in next. */
     public person: Person,
   ) {
-    this.network = new Network(world);
+    this.network = new Network(world, name);
   }
 
   get library(): Library | undefined {
