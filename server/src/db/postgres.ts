@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Database, NoticeListener } from './database';
@@ -12,13 +13,19 @@ const ATTEMPTS = 5;
 /** A deadlock, or a row that another node inserted first. Run again, the work sees how things now stand. */
 const LOST_RACES = new Set(['40P01', '23505']);
 const CONNECT_MS = 5_000;
-const QUERY_MS = 20_000;
+const SILENCE_MS = 30_000;
 const RELISTEN_MS = 500;
 const PROBE_MS = 5_000;
 
 function payloadOf(notice: Notice): string {
   const whole = JSON.stringify(notice);
   return Buffer.byteLength(whole) <= NOTICE_BYTES ? whole : JSON.stringify({ ...notice, entries: undefined });
+}
+
+/** pg's own query timeout would hand the connection back to the pool with its transaction still open. */
+function socketThatGivesUp(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(SILENCE_MS, () => socket.destroy(new Error('PostgreSQL did not answer in time.')));
 }
 
 export class PostgresDatabase implements Database {
@@ -30,7 +37,7 @@ export class PostgresDatabase implements Database {
   private constructor(private readonly config: pg.ClientConfig) {
     const types = new pg.TypeOverrides();
     types.setTypeParser(pg.types.builtins.INT8, Number);
-    const pool = new pg.Pool({ ...config, types, query_timeout: QUERY_MS });
+    const pool = new pg.Pool({ ...config, types, stream: socketThatGivesUp });
     // A broken connection fails its query. Unheard, the same error would also end the process.
     pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
     this.db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
@@ -42,7 +49,7 @@ export class PostgresDatabase implements Database {
       connectionTimeoutMillis: CONNECT_MS,
       keepAlive: true,
       // A node that vanishes must not keep a log locked.
-      idle_in_transaction_session_timeout: QUERY_MS,
+      idle_in_transaction_session_timeout: SILENCE_MS,
     });
     await migrate(database.db).catch(async (error: unknown) => {
       await database.close();

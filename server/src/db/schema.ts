@@ -25,7 +25,7 @@ export interface LogRow {
   head: number;
   headId: string | null;
   newestStamp: number;
-  /** The length of all its entries as JSON. */
+  /** The bytes of all its entries as JSON. */
   size: number;
   deleted: Flag;
 }

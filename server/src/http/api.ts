@@ -1,10 +1,10 @@
 import swagger from '@fastify/swagger';
-import { Refusal, refusalSchema, type Route, type RouteName, ROUTES } from '@game-night/core';
-import type { FastifyError, FastifyInstance, FastifyReply, FastifySchema } from 'fastify';
+import { refusalSchema, type Route, type RouteName, ROUTES } from '@game-night/core';
+import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { version } from '../../../package.json';
 import type { Service } from '../service';
-import { bodyOf, parseJson } from '../validation';
+import { parseJson } from '../validation';
 
 function schemaOf(name: string, { summary, open, params, query, body, reply }: Route): FastifySchema {
   return {
@@ -16,20 +16,6 @@ function schemaOf(name: string, { summary, open, params, query, body, reply }: R
     ...(body && { body }),
     response: { 200: reply, default: refusalSchema },
   };
-}
-
-export function refuse(reply: FastifyReply, refusal: Refusal): FastifyReply {
-  return reply.code(refusal.status).send(bodyOf(refusal));
-}
-
-/** Words any failure, Fastify's own among them, as a refusal. */
-export function refusalFor(error: FastifyError | Refusal, service: Service): Refusal {
-  if (error instanceof Refusal) return error;
-  const { statusCode = 500 } = error;
-  if (statusCode === 413) return new Refusal('too_large', 'A request body holds at most 1 MB.');
-  if (statusCode < 500) return new Refusal('invalid', `The request is malformed: ${error.message}`);
-  service.reportError(error);
-  return new Refusal('unavailable', 'The server failed to answer. Try again shortly.');
 }
 
 export async function serveApi(app: FastifyInstance, service: Service): Promise<void> {

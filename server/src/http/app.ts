@@ -6,7 +6,8 @@ import { LIMITS, Refusal } from '@game-night/core';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
 import proxyAddress from 'proxy-addr';
 import type { Service } from '../service';
-import { refusalFor, refuse, serveApi } from './api';
+import { serveApi } from './api';
+import { refusalFor, refuse, refuseUnreadable } from './refusals';
 import { serveSite } from './site';
 import { serveSockets } from './sockets';
 
@@ -50,6 +51,12 @@ export async function buildApp(service: Service, options: AppOptions = {}): Prom
     routerOptions: { maxParamLength: 16_384 },
     return503OnClosing: false,
     frameworkErrors: fail,
+    clientErrorHandler: refuseUnreadable,
+  });
+  let isClosing = false;
+  app.addHook('onSend', async (_request, reply) => {
+    // Kept alive, the connection of a request under way would hold up the exit.
+    if (isClosing) reply.header('connection', 'close');
   });
   app.setErrorHandler(fail);
   app.setNotFoundHandler((_request, reply) =>
@@ -73,6 +80,7 @@ export async function buildApp(service: Service, options: AppOptions = {}): Prom
 
   const cutSockets = serveSockets(app.server, service, (request) => proxyAddress(request, trustProxy));
   app.addHook('preClose', async () => {
+    isClosing = true;
     await service.stop();
     void setTimeout(DRAIN_MS, undefined, { ref: false }).then(() => {
       cutSockets();

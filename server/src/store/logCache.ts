@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import type { StoredEntry } from '../db/notices';
 import type { Db, LogRow } from '../db/schema';
 
-/** In characters of JSON: about 250,000 usual entries, and some 100 MB of heap with their replays. */
+/** In bytes of JSON: about 250,000 usual entries, and some 100 MB of heap with their replays. */
 const CACHE_SIZE = 40_000_000;
 /** Stands for the replay that even a short log carries. */
 const SIZE_OF_EMPTY_LOG = 2_000;

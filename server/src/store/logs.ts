@@ -147,7 +147,7 @@ export async function insertEntries(
   }));
   const rows = entries.map((entry) => {
     const body = JSON.stringify(entry);
-    extend(log, entry, body.length);
+    extend(log, entry, Buffer.byteLength(body));
     return { logId, seq: entry.seq, id: entry.id, authorId, body };
   });
   const { head, headId, newestStamp, size } = log;

@@ -61,7 +61,7 @@ export async function startServer(location: Location, options: Options = {}) {
     await app.close();
     await database.close();
   };
-  return { url, database, service, clock, failures, stop, guest: new Client(url) };
+  return { url, app, database, clock, failures, stop, guest: new Client(url) };
 }
 
 export type TestServer = Awaited<ReturnType<typeof startServer>> & { location: TestLocation };
