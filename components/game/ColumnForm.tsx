@@ -18,6 +18,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
 import type { GameTable } from '@/hooks/game/useGameTable';
+import { useNameGuest } from '@/hooks/game/useNameGuest';
 import { useLibrary } from '@/hooks/store/useDevice';
 
 import { ClaimRow } from './ClaimRow';
@@ -35,6 +36,7 @@ interface Props {
 export function ColumnForm({ table, column, onClose }: Props): ReactElement {
   const { game, group, play } = table;
   const library = useLibrary();
+  const nameGuest = useNameGuest();
   const roster = group?.roster;
   const [typed, setTyped] = useState<string>();
   const [startingScore, setStartingScore] = useState(column?.startingScore ?? null);
@@ -56,7 +58,11 @@ export function ColumnForm({ table, column, onClose }: Props): ReactElement {
     const isChanged = !column || Object.keys(changes).length > 0;
     const own = { kind: 'column', columnId: column?.id ?? newColumnId(library), ...changes } as const;
     const drafts = isChanged ? [own, ...others] : others;
-    if (drafts.length === 0 || play(...drafts)) onClose();
+    if (drafts.length > 0 && !play(...drafts)) return;
+    const claim = others.find((draft) => draft.kind === 'claim');
+    const isClaimed = claim ? claim.columnId !== null : column?.claimedBy === library.user.id;
+    if (isClaimed && !isTeam(game, column)) nameGuest(chosenName);
+    onClose();
   }
 
   return (

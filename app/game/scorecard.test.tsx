@@ -1,0 +1,67 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { AppState } from 'react-native';
+
+import * as ScoreTextModule from '@/components/scorecard/ScoreText';
+
+import { App } from '../App';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => undefined),
+  notificationAsync: jest.fn(async () => undefined),
+}));
+
+const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function enter(...keys: string[]) {
+  for (const key of keys) await press(key);
+}
+
+beforeEach(async () => {
+  render(<App />);
+  await press('Quick Game');
+});
+
+test('a sum is saved with a haptic, and Undo takes it back', async () => {
+  await enter('9', 'Plus', '3', 'Next');
+  expect(screen.getByLabelText('Column 1: total 12, 1st')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Column 2, round 1: blank, selected')).toBeOnTheScreen();
+  expect(Haptics.impactAsync).toHaveBeenCalled();
+
+  await press('Undo');
+  expect(screen.getByLabelText('Column 1, round 1: blank, selected')).toBeOnTheScreen();
+});
+
+test('a digit redraws one number on the card', async () => {
+  await enter('4', 'Next', '3', 'Next');
+  const drawn = jest.spyOn(ScoreTextModule, 'ScoreText');
+  await enter('2');
+  expect(drawn).toHaveBeenCalledTimes(1);
+  drawn.mockRestore();
+});
+
+test('a half-typed number is saved when the app is hidden, and typing goes on afterwards', async () => {
+  await enter('1');
+  act(() =>
+    jest
+      .mocked(AppState.addEventListener)
+      .mock.calls.forEach(([type, listener]) => type === 'change' && listener('background')),
+  );
+  expect(screen.getByLabelText('Column 1: total 1, 1st')).toBeOnTheScreen();
+  await enter('2', 'Next');
+  expect(screen.getByLabelText('Column 1: total 12, 1st')).toBeOnTheScreen();
+});
+
+test('a guest who claims a named column keeps that name in the result', async () => {
+  await press('Edit Column 3');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Ana');
+  await press('This is me');
+  expect(screen.getAllByLabelText(/^Edit /)[0]).toHaveAccessibleName('Edit Ana, you');
+
+  await enter('7', 'Finish');
+  fireEvent.changeText(await screen.findByLabelText('Game name'), 'skipbo');
+  await press('Save result');
+  expect(await screen.findByRole('heading', { name: 'Ana won' })).toBeOnTheScreen();
+  expect(screen.getByText('Skip-Bo · Today')).toBeOnTheScreen();
+});
