@@ -17,20 +17,17 @@ export function TabNavigator(): ReactElement {
       backBehavior="history"
       screenOptions={{ headerShown: false }}
     >
-      {Object.entries(tabs).map(
-        ([name, { title, icon, activeIcon, component }]) =>
-          component && (
-            <Tabs.Screen
-              key={name}
-              name={name}
-              component={component}
-              options={{
-                title,
-                tabBarIcon: ({ focused, color }) => <Icon name={focused ? activeIcon : icon} color={color} />,
-              }}
-            />
-          ),
-      )}
+      {Object.entries(tabs).map(([name, { title, icon, activeIcon, component }]) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title,
+            tabBarIcon: ({ focused, color }) => <Icon name={focused ? activeIcon : icon} color={color} />,
+          }}
+        />
+      ))}
     </Tabs.Navigator>
   );
 }

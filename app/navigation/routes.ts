@@ -26,7 +26,7 @@ interface Tab {
   path: string;
   icon: IconName;
   activeIcon: IconName;
-  component: ComponentType | undefined;
+  component: ComponentType;
 }
 
 export const tabs: Record<keyof TabParams, Tab> = {
