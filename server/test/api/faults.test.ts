@@ -3,10 +3,10 @@ import type { Socket } from 'node:net';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import type { SqliteDatabase } from '../../src/db/sqlite';
-import { column, entry, PASSWORD, player, score, signUp, times, useServer } from '../support';
+import { column, entry, PASSWORD, player, score, signUp, times, serverForSuite } from '../support';
 
 describe('on SQLite', () => {
-  const server = useServer('SQLite');
+  const server = serverForSuite('SQLite');
   const file = () => (server.database as SqliteDatabase).file;
   const onDisk = () => {
     const { dataDir } = server.location;

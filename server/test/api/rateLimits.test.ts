@@ -2,14 +2,14 @@ import { CLOSE_CODES } from '@game-night/core';
 import { describe, expect, test } from 'vitest';
 import { DEFAULT_RATES } from '../../src/rateLimits';
 import { readSettings } from '../../src/settings';
-import { Client, eventually, newId, PASSWORD, signUp, times, useServer } from '../support';
+import { Client, eventually, newId, PASSWORD, signUp, times, serverForSuite } from '../support';
 
 const statusesOf = async (answers: Promise<{ status: number }>[]) =>
   (await Promise.all(answers)).map(({ status }) => status).sort();
 
 describe('rate limits behind a proxy', () => {
   const { trustProxy } = readSettings({}, { TRUST_PROXY: 'true' });
-  const server = useServer('SQLite', { rates: { ...DEFAULT_RATES, socketsPerAddress: 3 }, trustProxy });
+  const server = serverForSuite('SQLite', { rates: { ...DEFAULT_RATES, socketsPerAddress: 3 }, trustProxy });
   const from = (address: string) =>
     Object.assign(new Client(server.url), { headers: { 'x-forwarded-for': address } });
 
@@ -67,7 +67,7 @@ describe('rate limits behind a proxy', () => {
 });
 
 describe('rate limits with no proxy', () => {
-  const server = useServer('SQLite', { rates: { wrongCodesPerMinute: 1 } });
+  const server = serverForSuite('SQLite', { rates: { wrongCodesPerMinute: 1 } });
 
   test('a forwarded address is not believed', async () => {
     const statuses = [];

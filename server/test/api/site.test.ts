@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
 import { ROUTES } from '@game-night/core';
 import { afterAll, describe, expect, test } from 'vitest';
-import { useServer } from '../support';
+import { serverForSuite } from '../support';
 
 const BUNDLE = `/_expo/static/js/web/index-${'0a'.repeat(16)}.js`;
 
@@ -22,7 +22,7 @@ describe('the site', () => {
     mkdirSync(dirname(join(distDir, name)), { recursive: true });
     writeFileSync(join(distDir, name), content);
   }
-  const server = useServer('SQLite', { distDir });
+  const server = serverForSuite('SQLite', { distDir });
   afterAll(() => rmSync(distDir, { recursive: true }));
   const get = (path: string) => fetch(server.url + path, { headers: { 'accept-encoding': 'br, gzip' } });
 

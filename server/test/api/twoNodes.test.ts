@@ -11,11 +11,11 @@ import {
   signUp,
   startServer,
   times,
-  useServer,
+  serverForSuite,
 } from '../support';
 
 describe.runIf(HAS_POSTGRES)('two nodes on PostgreSQL', () => {
-  const near = useServer('PostgreSQL');
+  const near = serverForSuite('PostgreSQL');
   let far: Awaited<ReturnType<typeof startServer>>;
   beforeAll(async () => void (far = await startServer(near.location)));
   afterEach(() => expect(far.failures.splice(0)).toEqual([]));

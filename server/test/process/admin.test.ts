@@ -1,9 +1,18 @@
 import { existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { type Engine, ENGINES, entry, locationForTest, score, signUp, times, useCommand } from '../support';
+import {
+  type Engine,
+  ENGINES,
+  entry,
+  locationForTest,
+  score,
+  signUp,
+  times,
+  commandForSuite,
+} from '../support';
 
-const command = useCommand();
+const command = commandForSuite();
 
 const failure = (cause: string) => ({ code: 1, out: '', err: expect.stringContaining(cause) });
 

@@ -6,9 +6,9 @@ import { version } from '../../../package.json';
 import { serverInfoFor } from '../../src/addresses';
 import { sqlitePathIn } from '../../src/db/open';
 import { readSettings } from '../../src/settings';
-import { locationForTest, signUp, useCommand } from '../support';
+import { locationForTest, signUp, commandForSuite } from '../support';
 
-const command = useCommand();
+const command = commandForSuite();
 
 test('--version and --help', async () => {
   const location = await locationForTest();

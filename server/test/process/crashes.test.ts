@@ -9,13 +9,13 @@ import {
   score,
   signUp,
   times,
-  useCommand,
+  commandForSuite,
 } from '../support';
 
 /** `npm run crash-test` raises this to 100. */
 const ROUNDS = Number(process.env.CRASH_ROUNDS ?? 3);
 
-const command = useCommand();
+const command = commandForSuite();
 
 /** Writes to a game by socket and by REST until the server goes away. */
 async function keepWriting(keeper: Client, gameId: string, acknowledged: string[]) {

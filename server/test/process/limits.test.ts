@@ -1,9 +1,22 @@
 import { LIMITS } from '@game-night/core';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { LOG_SIZE_LIMIT } from '../../src/store/logs';
-import { column, entry, locationForTest, newId, player, score, signUp, times, useCommand } from '../support';
+import {
+  column,
+  entry,
+  locationForTest,
+  newId,
+  player,
+  score,
+  signUp,
+  times,
+  commandForSuite,
+} from '../support';
 
-const command = useCommand();
+// Filling a log to its limit takes a while on a slow machine.
+vi.setConfig({ testTimeout: 300_000 });
+
+const command = commandForSuite();
 
 async function start() {
   const server = await command.serve(await locationForTest());

@@ -25,7 +25,7 @@ export async function locationForTest(engine: Engine = 'SQLite') {
 }
 
 /** The real, bundled `game-night` command, always under a 512 MB heap cap. */
-export function useCommand() {
+export function commandForSuite() {
   let distDir: string;
   beforeAll(async () => {
     await mkdir(CACHE, { recursive: true });

@@ -67,7 +67,7 @@ export async function startServer(location: Location, options: Options = {}) {
 export type TestServer = Awaited<ReturnType<typeof startServer>> & { location: TestLocation };
 
 /** A server for the tests of one `describe`. A failure that it reports fails the test, unless the test takes it. */
-export function useServer(engine: Engine, options?: Options) {
+export function serverForSuite(engine: Engine, options?: Options) {
   const server = {} as TestServer;
   beforeAll(async () => {
     server.location = await newLocation(engine);
@@ -82,7 +82,7 @@ export function useServer(engine: Engine, options?: Options) {
 }
 
 export function describeOnEachDatabase(title: string, tests: (server: TestServer) => void) {
-  describe.each(ENGINES)(`${title} on %s`, (engine) => tests(useServer(engine)));
+  describe.each(ENGINES)(`${title} on %s`, (engine) => tests(serverForSuite(engine)));
 }
 
 export function signUp(server: { guest: Client }, ...names: string[]) {
