@@ -8,6 +8,12 @@ import { renderScreen } from '@/test/renderScreen';
 
 import { boardFor } from './registry';
 
+jest.mock('expo-screen-orientation', () => ({
+  ...jest.requireActual('expo-screen-orientation'),
+  lockAsync: jest.fn(async () => {}),
+  unlockAsync: jest.fn(async () => {}),
+}));
+
 function Table({ played, canScore }: { played: TestGame; canScore: boolean }) {
   const [game, setGame] = useState(played.game);
   const { Board } = boardFor(rulesKeyOf(game.type));

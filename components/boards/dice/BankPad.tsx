@@ -21,7 +21,7 @@ export function BankPad({ phase, play }: Props): ReactElement {
       );
     }
     const isDoubles = !isSafe && (total === 2 || total === 12);
-    return <PadKey key={total} {...key} caption={isDoubles ? 'Double' : undefined} />;
+    return <PadKey key={total} {...key} caption={isDoubles ? 'pot ×2' : undefined} />;
   };
   return (
     <>
