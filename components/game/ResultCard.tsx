@@ -7,16 +7,18 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListCard } from '@/components/ui/ListCard';
 import { useSession } from '@/hooks/store/useDevice';
-import { dayLabel } from '@/utils/dates';
+import { dayLabel, timeLabel } from '@/utils/dates';
 
 import { PlacingRow } from './PlacingRow';
 
 interface Props {
   result: GameResult;
+  /** Under a heading that names the day, the card gives the time. */
+  isUnderDay?: boolean;
 }
 
 /** A finished game. One claimed by live code has no card to open, so it shows its placings instead. */
-export function ResultCard({ result }: Props): ReactElement {
+export function ResultCard({ result, isUnderDay }: Props): ReactElement {
   const navigation = useNavigation();
   const { user } = useSession();
   const [isOpen, setIsOpen] = useState(false);
@@ -29,7 +31,7 @@ export function ResultCard({ result }: Props): ReactElement {
       <ListCard
         leading={winner ? <Avatar name={winner.name} color={winner.color} /> : <Avatar icon="flag-outline" />}
         title={summary.name}
-        subtitle={`${dayLabel(summary.playedAt)} · ${resultHeadline(result, user.id)}`}
+        subtitle={`${(isUnderDay ? timeLabel : dayLabel)(summary.playedAt)} · ${resultHeadline(result, user.id)}`}
         trailing={winner && <AppText variant="score">{formatNumber(winner.total)}</AppText>}
         onPress={open}
       />

@@ -24,7 +24,7 @@ const WINDOW = 7;
 const SteadyResultCard = memo(ResultCard);
 
 function renderRow({ item }: { item: HistoryRow }): ReactElement {
-  if ('result' in item) return <SteadyResultCard result={item.result} />;
+  if ('result' in item) return <SteadyResultCard isUnderDay result={item.result} />;
   return (
     <Row style={styles.day}>
       <AppText role="heading" aria-level={2} variant="strong" style={listStyles.fill}>
