@@ -2,6 +2,7 @@ import { filterHistory, type GameResult, type Group, historyCsv, type HistoryFil
 import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { StandingsList } from '@/components/playlist/StandingsList';
 import { ChipChooser } from '@/components/ui/ChipChooser';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,7 +12,6 @@ import { shareFile } from '@/services/share';
 import { HistoryFilters } from './HistoryFilters';
 import { HistoryList } from './HistoryList';
 import { listStyles } from './listStyles';
-import { StandingsList } from './StandingsList';
 
 interface Props {
   group: Group;
