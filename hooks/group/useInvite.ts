@@ -1,4 +1,5 @@
 import { type InviteLink, readInvite, type RouteReply } from '@game-night/core';
+import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
@@ -10,6 +11,7 @@ import { useHeldInvite } from './useHeldInvite';
 
 /** The invite in the link that opened the app, or else the one that it holds. Leaving lets it go. */
 export function useInvite(readsAddress: boolean): InviteLink | undefined {
+  const navigation = useNavigation();
   const address = useAddress();
   const [held, hold] = useHeldInvite();
   const linked = useMemo(
@@ -17,7 +19,7 @@ export function useInvite(readsAddress: boolean): InviteLink | undefined {
     [readsAddress, address],
   );
   useEffect(() => linked && hold(linked), [linked, hold]);
-  useEffect(() => () => hold(undefined), [hold]);
+  useEffect(() => navigation.addListener('beforeRemove', () => hold(undefined)), [navigation, hold]);
   return linked ?? (held && { ...held, origin: held.origin });
 }
 

@@ -8,6 +8,11 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Papa Parse tries this on strings only, so a negative total stays a number. */
 const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
 
+/** A spreadsheet that splits on semicolons would start a cell in the middle of a name, quoted or not. */
+function defused(name: string): string {
+  return name.replace(/;(?=[\s"]*[=+\-@])/g, ";'");
+}
+
 /** A row for each player of each game, oldest first and in local time. Give results newest first. */
 export function historyCsv(results: readonly GameResult[]): string {
   const data = [...results].reverse().flatMap(({ summary, lines }, index) => {
@@ -15,10 +20,15 @@ export function historyCsv(results: readonly GameResult[]): string {
     return lines.flatMap(({ name, people, place, total }) => {
       const players = people.length > 0 ? people.map((person) => person.name) : [name];
       const team = players.includes(name) ? '' : name;
-      return players.map((player) => [index + 1, date, time, summary.name, player, team, place, total]);
+      return players.map((player) => [
+        index + 1,
+        date,
+        time,
+        ...[summary.name, player, team].map(defused),
+        place,
+        total,
+      ]);
     });
   });
-  // A spreadsheet in a locale that splits on semicolons must not find a formula inside a name.
-  const quotes = (value: unknown): boolean => typeof value === 'string' && value.includes(';');
-  return BYTE_ORDER_MARK + Papa.unparse({ fields: FIELDS, data }, { escapeFormulae: FORMULA_START, quotes });
+  return BYTE_ORDER_MARK + Papa.unparse({ fields: FIELDS, data }, { escapeFormulae: FORMULA_START });
 }
