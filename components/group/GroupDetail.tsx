@@ -90,7 +90,7 @@ export function GroupDetail({ view, isBesideList }: Props): ReactElement {
           back={isBesideList ? 'none' : isCramped ? 'inline' : 'above'}
           onInvite={() => setDialog('invite')}
         />
-        <ScrollView contentContainerStyle={styles.now}>
+        <ScrollView style={!isSideways && styles.snug} contentContainerStyle={styles.now}>
           <GroupNow view={view} />
         </ScrollView>
         {isSideways && strip}
@@ -133,5 +133,6 @@ const styles = StyleSheet.create({
   side: { width: '45%' },
   // However much is going on, the tabs keep most of the screen.
   top: { maxHeight: '42%' },
+  snug: { flexGrow: 0 },
   now: { gap: space.sm, paddingHorizontal: space.gutter },
 });

@@ -68,14 +68,16 @@ export function JoinForm({ preview: { name, memberCount, players }, join }: Prop
               checked={!chosen}
               onPress={() => setPicked({ id: undefined })}
             />
-            {matchingName(players, query).map((player) => (
-              <ChoiceRow
-                key={player.id}
-                choice={{ ...player, hint: player === chosen ? 'Their games become yours' : undefined }}
-                checked={player === chosen}
-                onPress={() => setPicked(player)}
-              />
-            ))}
+            {matchingName(players, query)
+              .sort((a, b) => a.name.localeCompare(b.name))
+              .map((player) => (
+                <ChoiceRow
+                  key={player.id}
+                  choice={{ ...player, hint: player === chosen ? 'Their games become yours' : undefined }}
+                  checked={player === chosen}
+                  onPress={() => setPicked(player)}
+                />
+              ))}
           </View>
         </Section>
       )}

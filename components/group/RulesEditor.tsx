@@ -12,7 +12,6 @@ import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { TopBar } from '@/components/ui/TopBar';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { size } from '@/constants/theme';
 import { useRulesDraft } from '@/hooks/group/useRulesDraft';
 import { useLeaveGuard } from '@/hooks/setup/useLeaveGuard';
 import { attempt } from '@/hooks/store/attempt';
@@ -56,8 +55,9 @@ export function RulesEditor({ group, gameName }: Props): ReactElement {
           </AppText>
         </Card>
       )}
-      <Card>
+      <Card style={styles.grow}>
         <TextField
+          containerStyle={styles.grow}
           label={gameName === undefined ? 'Rules for every game' : 'Notes'}
           placeholder={
             gameName === undefined
@@ -68,7 +68,7 @@ export function RulesEditor({ group, gameName }: Props): ReactElement {
           value={draft.text}
           error={draft.textError}
           onChangeText={draft.type}
-          style={styles.text}
+          style={styles.grow}
         />
       </Card>
       {arrived && (
@@ -98,5 +98,5 @@ export function RulesEditor({ group, gameName }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  text: { minHeight: size.qr },
+  grow: { flexGrow: 1 },
 });

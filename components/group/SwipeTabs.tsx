@@ -15,6 +15,9 @@ interface Props<Key extends string> {
   renderTab: (key: Key) => ReactNode;
 }
 
+/** Below this width the labels are smaller, so that four fit. */
+const NARROW = 360;
+
 /** Underlined tabs over pages that swipe. A page is first drawn when it is first shown. */
 export function SwipeTabs<Key extends string>({
   tabs,
@@ -61,8 +64,6 @@ export function SwipeTabs<Key extends string>({
     />
   );
 }
-
-const NARROW = 360;
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', paddingHorizontal: space.gutter },
