@@ -70,7 +70,6 @@ describeOnEachDatabase('games', (server) => {
     const id = await ana.newGame({ groupId: await ana.newGroup(ben) });
     const batch = [entry('claim', { columnId: 'a' }), entry('takeover', { term: 5 }), score('a', 1, 1)];
     expect(await ben.tryAppend(id, ...batch)).toMatchObject({ error: 'not_keeper', entryId: batch[2].id });
-    // The same id at the same position, so that only its content tells it from the one taken back.
     await ana.append(id, score('b', 1, 3, { id: batch[0].id }));
     const { board } = await ana.call('getGame', { params: { id } });
     expect(board.columns).toMatchObject([{ claimed: false }, { total: 3 }]);

@@ -105,6 +105,16 @@ describe.runIf(HAS_POSTGRES)('two nodes on PostgreSQL', () => {
     }
   });
 
+  test('a batch that one node took back is not mistaken for what the other stored in its place', async () => {
+    const [ana, ben] = await signUp(near, 'Ana', 'Ben');
+    const gameId = await ana.newGame({ groupId: await ana.newGroup(ben) });
+    const claim = entry('claim', { columnId: 'a' });
+    const refused = await ben.tryAppend(gameId, claim, entry('takeover', { term: 5 }), score('a', 1, 1));
+    expect(refused.error).toBe('not_keeper');
+    await ana.at(far.url).append(gameId, score('b', 1, 3, { id: claim.id }));
+    expect(await ana.totals(gameId)).toEqual([0, 3]);
+  });
+
   test('a node that loses LISTEN closes its sockets, and serves them again once it hears', async () => {
     const [ana] = await signUp(near, 'Ana');
     const gameId = await ana.newGame();
