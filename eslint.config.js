@@ -42,6 +42,7 @@ module.exports = defineConfig([
     rules: {
       'import/namespace': 'off',
       'import/default': 'off',
+      'import/export': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },

@@ -29,9 +29,20 @@ const mockFiles = new Map<string, string>();
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(async () => {}), deactivateKeepAwake: jest.fn() }));
-jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn(async () => {}), notificationAsync: jest.fn(async () => {}) }));
-jest.mock('expo-screen-orientation', () => ({ ...jest.requireActual('expo-screen-orientation'), lockAsync: jest.fn(async () => {}), unlockAsync: jest.fn(async () => {}) }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(),
+}));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-screen-orientation', () => ({
+  ...jest.requireActual('expo-screen-orientation'),
+  lockAsync: jest.fn(async () => {}),
+  unlockAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   File: function (folder, name) {
@@ -54,7 +65,9 @@ test('a sound plays with the silent switch on, loads once, and obeys the setting
 
   await waitFor(() => expect(sound.replayAsync).toHaveBeenCalledTimes(2));
   expect(Audio.Sound.createAsync).toHaveBeenCalledTimes(1);
-  expect(Audio.setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ playsInSilentModeIOS: true }));
+  expect(Audio.setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ playsInSilentModeIOS: true }),
+  );
 });
 
 test('an entry ticks lightly and a bust buzzes', () => {
@@ -105,13 +118,19 @@ describe('sharing', () => {
 
     const uri = 'file:///cache/Friday-Table-1.csv';
     expect([...mockFiles]).toEqual([[uri, 'a,b']]);
-    expect(Sharing.shareAsync).toHaveBeenLastCalledWith(uri, expect.objectContaining({ mimeType: 'text/csv' }));
+    expect(Sharing.shareAsync).toHaveBeenLastCalledWith(
+      uri,
+      expect.objectContaining({ mimeType: 'text/csv' }),
+    );
   });
 
   test('a picture goes as a file URL, whichever form the capture gave', async () => {
     jest.mocked(captureRef).mockResolvedValueOnce(Platform.OS === 'ios' ? '/tmp/a.png' : 'file:///tmp/a.png');
     await shareImage({} as View, 'result.png');
-    expect(Sharing.shareAsync).toHaveBeenLastCalledWith('file:///tmp/a.png', expect.objectContaining({ mimeType: 'image/png' }));
+    expect(Sharing.shareAsync).toHaveBeenLastCalledWith(
+      'file:///tmp/a.png',
+      expect.objectContaining({ mimeType: 'image/png' }),
+    );
   });
 
   test('a failure is shown', async () => {
@@ -123,7 +142,10 @@ describe('sharing', () => {
 
 test('a random draw that would favour the low numbers is drawn again', () => {
   // 2^32 leaves 4 over when divided by 6, so the four highest draws are unfair.
-  jest.mocked(getRandomValues).mockReturnValueOnce(Uint32Array.of(2 ** 32 - 4)).mockReturnValueOnce(Uint32Array.of(2 ** 32 - 5));
+  jest
+    .mocked(getRandomValues)
+    .mockReturnValueOnce(Uint32Array.of(2 ** 32 - 4))
+    .mockReturnValueOnce(Uint32Array.of(2 ** 32 - 5));
 
   expect(randomInt(6)).toBe(5);
   expect(() => randomInt(0)).toThrow(RangeError);
