@@ -24,7 +24,7 @@ async function startGame(page: Page, { name, category, rulesKey, options }: Game
   await press(page, name);
   if (category === 'sideline') {
     await page.getByLabel('Your team', { exact: true }).fill('Ana');
-    await page.getByLabel('Opponent').fill('Ben');
+    await page.getByLabel('Opponent', { exact: true }).fill('Ben');
   } else {
     await page
       .getByLabel('Add names')
@@ -219,7 +219,8 @@ test('every game in the catalogue is scored, watched live, finished and kept', a
   const page = await newDevice({ signedInAs: await server.signUp('Kit') });
   const spectator = await newDevice({ path: '/live' });
   const checked = new Set<RulesKey>();
-  for (const type of BUILT_IN_TYPES) {
+  // Backwards, so that the games with boards of their own come before the many scorecards.
+  for (const type of [...BUILT_IN_TYPES].reverse()) {
     await test.step(type.name, async () => {
       const key = rulesKeyOf(type);
       await startGame(page, type);
