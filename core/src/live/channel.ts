@@ -65,6 +65,11 @@ export class Channel {
     else this.connect();
   }
 
+  /** The network has gone. What the socket still holds must not arrive later as if it were fresh. */
+  abandon(): void {
+    if (this.socket) this.lose(undefined);
+  }
+
   stop(): void {
     this.isStopped = true;
     this.drop();

@@ -51,8 +51,11 @@ export function shareGameType(library: Library, groupId: string | null, gameType
   const home = library.groups.get().get(groupId ?? library.shelfId)?.group;
   if (!home) return gameType;
   const listed = findGameTypeNamed([home], gameType.name);
-  if (!listed) void library.appendGroup(home.id, [{ kind: 'gameType', gameType }]);
-  return listed ?? gameType;
+  if (listed) return listed;
+  // Its own id, or it would overwrite an earlier copy that has since been renamed.
+  const copy = { ...gameType, id: library.platform.newId() };
+  void library.appendGroup(home.id, [{ kind: 'gameType', gameType: copy }]);
+  return copy;
 }
 
 /** The player of that name in a group, or on the shelf for null, added if they are new and there is room. */
@@ -87,7 +90,7 @@ export function finishGame(
   if (!game.info.gameType && name?.trim() && gameKey(name) !== gameKey(QUICK_GAME.name)) {
     const { winDirection } = game;
     const typed = parseOrRefuse(nameSchema, name);
-    const type = { ...QUICK_GAME, id: library.platform.newId(), name: typed, winDirection, builtIn: false };
+    const type = { ...QUICK_GAME, name: typed, winDirection, builtIn: false };
     listedName = shareGameType(library, game.info.groupId, type).name;
   }
   const finish = {

@@ -170,7 +170,7 @@ export class Device {
   }
 
   noteOffline(): void {
-    this.syncer?.noteContact('offline');
+    this.syncer?.noteOffline();
   }
 
   async close(): Promise<void> {

@@ -57,6 +57,10 @@ export class Subscriptions {
     this.channel.wake();
   }
 
+  abandon(): void {
+    this.channel.abandon();
+  }
+
   stop(): void {
     this.channel.stop();
     for (const cancel of this.timers.values()) cancel();

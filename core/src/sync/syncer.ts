@@ -108,7 +108,14 @@ export class Syncer implements SyncContext {
     this.checkEverything();
   }
 
-  noteContact(connection: Connection): void {
+  /** The network has gone, so no answer that is on its way says otherwise. */
+  noteOffline(): void {
+    for (const abandon of this.inFlight.keys()) abandon();
+    this.subscriptions.abandon();
+    this.noteContact('offline');
+  }
+
+  private noteContact(connection: Connection): void {
     if (connection === this.lastContact) return;
     this.lastContact = connection;
     this.connection.invalidate();

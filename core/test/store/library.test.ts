@@ -1,6 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
-import { createGroup, finishGame, type Library, LIMITS, QUICK_SETUP, reopenGame, startGame } from '../../src';
+import {
+  createGroup,
+  finishGame,
+  type Library,
+  LIMITS,
+  QUICK_GAME,
+  QUICK_SETUP,
+  reopenGame,
+  shareGameType,
+  startGame,
+} from '../../src';
 import { drainPromises } from './fakes';
 import { gameIn, openGuest } from './guest';
 
@@ -183,6 +193,18 @@ describe('finishing', () => {
     await finishAs(library, 'Oh Hell!');
     expect((await finishAs(library, ' oh  hell')).name).toBe('Oh Hell!');
     expect(library.groups.get().get(library.shelfId)?.group.gameTypes).toMatchObject([{ name: 'Oh Hell!' }]);
+  });
+
+  it('does not overwrite a renamed type when its old name is played again', async () => {
+    const { library } = await openGuest();
+    const groupId = createGroup(library, 'Friday Table');
+    const farkle = shareGameType(library, groupId, { ...QUICK_GAME, id: 'farkle', name: 'Farkle' });
+    await library.appendGroup(groupId, [{ kind: 'gameType', gameType: { ...farkle, name: 'Zilch' } }]);
+    startGame(library, { ...QUICK_SETUP, gameType: farkle, groupId });
+    expect(library.groups.get().get(groupId)?.group.gameTypes).toMatchObject([
+      { name: 'Zilch' },
+      { name: 'Farkle' },
+    ]);
   });
 
   it('matches typed names to the roster and adds the new ones', async () => {
