@@ -8,7 +8,7 @@ import which from 'which';
 import { EXPO, EXPO_ENV, main, run, runNode, step, TSX } from './run';
 import { systemChromium } from './systemChromium';
 
-const TYPE_PROJECTS = ['.', 'core', 'server', 'server/live', 'scripts'];
+const TYPE_PROJECTS = ['.', 'core', 'server', 'server/live', 'scripts', 'bench'];
 const WORKERS = String(Math.min(4, Math.ceil(availableParallelism() / 2)));
 
 const PRETTIER = 'node_modules/prettier/bin/prettier.cjs';
