@@ -55,5 +55,5 @@ export function BoxDialog({ name, box, value, offer, onPick, onTakeOffer, onClos
 }
 
 const styles = StyleSheet.create({
-  value: { flexGrow: 0, flexBasis: size.disc },
+  value: { flexGrow: 0, flexBasis: size.touch },
 });

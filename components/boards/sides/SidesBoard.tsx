@@ -57,7 +57,7 @@ export function SidesBoard(props: Props): ReactElement {
       {isLandscape ? (
         <Row wrap>
           {stageRow}
-          <View style={styles.actions}>{actions}</View>
+          <View style={styles.grow}>{actions}</View>
         </Row>
       ) : (
         actions
@@ -66,14 +66,11 @@ export function SidesBoard(props: Props): ReactElement {
   );
 }
 
-const HALF_ROW = 300;
-
 const styles = StyleSheet.create({
   board: { flex: 1, gap: space.sm },
   stage: { minHeight: size.touch, paddingLeft: space.gutter },
-  grow: { flex: 1, minWidth: size.touch * 3 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   content: { flexGrow: 1, gap: space.sm },
   sides: { flexGrow: 1, gap: space.sm },
   across: { flexDirection: 'row' },
-  actions: { minWidth: HALF_ROW },
 });

@@ -83,7 +83,8 @@ export function sidesOutcome(table: Table, view: SidesView): Outcome<SidesDetail
     progress: scoreLine ? `${stage} · ${scoreLine}` : stage,
     tellsLead: true,
     rows: view.rows ?? [],
-    figure: { label: table.isFinished && scores === totals ? 'Final' : stage, value: scoreLine },
+    // Spectators see the sides listed by place, so the label says which number is whose.
+    figure: { label: table.columns.map(({ name }) => name).join(' – '), value: scoreLine },
     detail: { stage, scores: new Map(scores), activeId, taps, nextLabel },
   };
 }

@@ -27,7 +27,11 @@ describe('volleyball', () => {
   ])('%s, best of %i, plays sets to %i and the deciding one to 15', (id, bestOf, target) => {
     const played = start(id, { options: { bestOf } });
     played.play(...repeat((bestOf - 1) / 2, ...repeat(target, A), ...repeat(target, B)), ...repeat(14, B));
-    expect(played.game).toMatchObject({ over: false, figure: { label: `Set ${bestOf}`, value: '0–14' } });
+    expect(played.game).toMatchObject({
+      over: false,
+      progress: `Set ${bestOf} · 0–14`,
+      figure: { label: 'Ana – Ben', value: '0–14' },
+    });
     expect(played.play(B).game).toMatchObject({ over: true, headline: 'Ben wins' });
   });
 
