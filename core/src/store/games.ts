@@ -7,7 +7,6 @@ import type { Disk } from './disk';
 import { GAME_FOLDER, GameLog } from './gameLog';
 import { isJournalPending, listJournals, removeJournal } from './journal';
 import type { SummaryIndex } from './summaryIndex';
-import { Signal } from './watchable';
 
 /** Summaries wait for a pause in the scoring, so that a tap writes its entry and nothing else. */
 const SETTLE_MS = 400;
@@ -15,7 +14,6 @@ const EVICTED_AT_ONCE = 25;
 
 /** The game logs on a device, and the index that follows them. Logs are read when first asked for. */
 export class Games {
-  readonly changed = new Signal<[GameLog]>();
   /** Those asked for since start-up. */
   readonly opened = new Map<string, GameLog>();
   private readonly unsettled = new Set<GameLog>();
@@ -59,8 +57,10 @@ export class Games {
     log.isLoaded = !this.isHeld(id);
     this.opened.set(id, log);
     log.changed.subscribe(() => {
+      // With more to send, what the server last reported no longer vouches for this log.
+      const row = this.index.rows.get(id);
+      if (row?.serverHead !== undefined && log.unsent.size > 0) this.index.set(id, { summary: row.summary });
       this.settleSoon(log);
-      this.changed.emit(log);
     });
     return log;
   }

@@ -21,8 +21,9 @@ async function copyInto<Entry extends Stamped, Info>(
     .map((entry) => ({
       entry: { ...entry, authorId: library.user.id, seq: undefined, receivedAt: undefined, term: undefined },
     }));
-  const saved = target.record(target.state.info ? records : [{ state: { info } }, ...records]);
-  if (!(await (records.length > 0 ? library.announce(target.id, saved) : saved))) {
+  const changes = target.state.info ? records : [{ state: { info } }, ...records];
+  const saved = target.record(changes);
+  if (!(await (changes.length > 0 ? library.announce(target.id, saved) : saved))) {
     throw new Refusal('unavailable', 'This device’s storage is full. Free some space and try again.');
   }
 }

@@ -39,11 +39,8 @@ async function readChanges(context: SyncContext, id: string): Promise<void> {
       else if (!games.isHeld(gameId)) index.receive(groupId, gameId, null);
 
       // A held log is kept current, so that it reads true offline. Its own lane learns where it has gone.
-      const log = games.opened.get(gameId);
-      const isCurrent =
-        summary && log?.cursor.after === summary.head && log.info?.groupId === summary.groupId;
-      const isWanted = games.isHeld(gameId) || (log?.watchers ?? 0) > 0;
-      if (isWanted && (summary || wasHere) && (!isCurrent || !log.isChecked)) {
+      const isWanted = games.isHeld(gameId) || (games.opened.get(gameId)?.watchers ?? 0) > 0;
+      if (isWanted && (summary || wasHere)) {
         if (games.isHeld(gameId)) await (await games.load(gameId)).doubt();
         lanes.kick(gameId);
       }

@@ -12,6 +12,7 @@ export const FAULTS: Record<string, [weight: number, Action]> = {
       network.isDown = true;
       if (dice.chance(0.5)) network.severSockets();
       else network.silenceSockets();
+      if (dice.chance(0.3)) phone.device?.noteOffline();
       clock.after(dice.below(15_000), () => {
         network.isDown = false;
         if (dice.chance(0.5)) phone.device?.wake();
