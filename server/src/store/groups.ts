@@ -1,10 +1,12 @@
 import {
   checkGroupLimits,
+  colorAt,
   type Group,
   type GroupEntry,
   type GroupInfo,
   isShelfId,
   type LoggedGroupEntry,
+  PLAYER_COLORS,
   Refusal,
   replayGroup,
   type User,
@@ -128,8 +130,14 @@ export async function addPlayerFor(
   writer: Writer,
   group: GroupRecord,
   authorId: string,
-  { displayName: name, color }: Pick<User, 'displayName' | 'color'>,
+  { displayName: name, color: preferred }: Pick<User, 'displayName' | 'color'>,
 ): Promise<string> {
+  const { players } = (await replayOfGroup(writer, group)).roster;
+  const taken = new Set(players.map((player) => player.color));
+  // Every account starts with the same colour, and members should not all look alike.
+  const color =
+    [preferred, ...PLAYER_COLORS.map(({ hex }) => hex)].find((hex) => !taken.has(hex)) ??
+    colorAt(players.length);
   const playerId = newId(writer.random);
   await appendToGroup(writer, group, authorId, [
     { ...serverStamp(writer, group), kind: 'player', playerId, name, color },

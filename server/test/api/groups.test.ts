@@ -48,6 +48,13 @@ describeOnEachDatabase('groups', (server) => {
     expect((await owner.next('entry', ({ entry }) => entry.name === 'Cy')).entry.kind).toBe('player');
   });
 
+  test('a newcomer keeps their colour unless a player has it', async () => {
+    const [ana, ben, cy] = await signUp(server, 'Ana', 'Ben', 'Cy');
+    await cy.call('updateMe', { body: { color: '#5EE6D8' } });
+    const { roster } = await ana.group(await ana.newGroup(ben, cy));
+    expect(roster.map(({ color }) => color)).toEqual(['#FFB74D', '#6FD3FF', '#5EE6D8']);
+  });
+
   test('an old invite, a wrong one and one to a deleted group read alike', async () => {
     const [ana, ben] = await signUp(server, 'Ana', 'Ben');
     const id = await ana.newGroup();
