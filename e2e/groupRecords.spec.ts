@@ -133,6 +133,17 @@ test('two members each score a game offline, and both are under the day they wer
   }
 });
 
+test('dragging a row turns to the next tab without pressing the row', async ({ newDevice, server }) => {
+  const { ana } = await twoMembers(server, newDevice);
+  await button(ana, 'Options for Ben').hover();
+  const { y } = (await button(ana, 'Options for Ben').boundingBox())!;
+  await ana.mouse.down();
+  await ana.mouse.move(20, y + 22, { steps: 12 });
+  await ana.mouse.up();
+  await button(ana, 'Write house rules').click();
+  await expect(field(ana, 'Rules for every game')).toBeVisible();
+});
+
 test('renaming, merging and parting players keeps every result', async ({ newDevice, server }) => {
   const { group, ana, ben } = await twoMembers(server, newDevice, ['Cy', 'Cyrus']);
   await group.addGame({ Cy: 0, Ana: 26 });

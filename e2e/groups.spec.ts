@@ -176,8 +176,8 @@ test('a removed member loses the group at once, keeps what they scored, and need
   const group = await seedGroup(server, ana, [ben]);
   const owner = await newDevice({ signedInAs: ana, path: `${group.path}/settings` });
   const member = await newDevice({ signedInAs: ben, path: group.path });
-  await quickGameInGroup(member, ['Ana', 'Ben']);
-  await score(member, 1, 2);
+  await quickGameInGroup(member, ['Ben', 'Ana']);
+  await score(member, 2, 1);
   await saveResult(member, 'Nertz');
   await backToGroup(member);
   await expect(shown(member, /^Synced$/)).toBeVisible();
@@ -238,8 +238,8 @@ test('the owner renames, replaces the invite, removes a game and passes the grou
   await button(owner, 'Remove Hearts from the group').click();
   await button(owner, 'Remove').click();
   await expect(shown(tablet, 'Ben is scoring')).toBeHidden();
-  await expect(shown(owner, 'Nothing in progress')).toBeVisible();
-  await button(owner, 'Back').click();
+  await owner.goto(`${group.path}/settings`);
+  await expect(button(owner, 'Games in progress 0')).toBeVisible();
 
   await button(owner, 'Manage Cy').click();
   await inDialog(owner, 'Make owner').click();

@@ -26,6 +26,7 @@ export function SwipeTabs<Key extends string>({
   renderTab,
 }: Props<Key>): ReactElement {
   const [isNarrow, setIsNarrow] = useState(false);
+  const [isSwiping, setIsSwiping] = useState(false);
   const bar = (
     <View onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < NARROW)}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
@@ -54,10 +55,12 @@ export function SwipeTabs<Key extends string>({
       lazy
       navigationState={{ index: tabs.findIndex(({ key }) => key === current), routes: tabs }}
       onIndexChange={(index) => onChange(tabs[index]?.key ?? current)}
+      onSwipeStart={() => setIsSwiping(true)}
+      onSwipeEnd={() => setIsSwiping(false)}
       renderTabBar={() => bar}
       renderScene={({ route: { key } }) => (
         // In a browser `inert` keeps the Tab key out of the pages that lie off to the side.
-        <View style={listStyles.fill} {...{ inert: key !== current }}>
+        <View style={[listStyles.fill, isSwiping && styles.swiped]} {...{ inert: key !== current }}>
           {renderTab(key)}
         </View>
       )}
@@ -70,5 +73,7 @@ const styles = StyleSheet.create({
   tab: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.gutter },
   label: { paddingVertical: space.xs, borderBottomWidth: 2, borderBottomColor: 'transparent' },
   chosen: { borderBottomColor: colors.white },
+  // A button moves with the mouse that drags it, and would be clicked on release.
+  swiped: { pointerEvents: 'none' },
   bold: { fontWeight: '700' },
 });
