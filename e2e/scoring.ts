@@ -54,7 +54,7 @@ export function expectTotals(page: Page, totals: string[]) {
 
 export async function chooseFromMenu(page: Page, item: string) {
   await button(page, 'Game menu').click();
-  await page.getByRole('button', { name: item }).click();
+  await page.getByRole('dialog').getByRole('button', { name: item }).click();
 }
 
 export async function saveResult(page: Page, name?: string) {

@@ -85,7 +85,6 @@ test('one corrupt game does not stop the others', async ({ newDevice }) => {
 
   await page.goto(`/app/game/${brokenId}`);
   await expect(shown(page, 'This game could not be read')).toBeVisible();
-  await page.reload();
   await button(page, 'Remove it from my games').click();
   await expect(page.getByRole('button', { name: 'Quick Game Round' })).toHaveCount(1);
   await page.getByRole('button', { name: 'Quick Game Round' }).click();

@@ -15,8 +15,10 @@ import { type BoardGuard, BoardGuardContext } from '@/hooks/game/boardGuard';
 import { useGameSounds } from '@/hooks/game/useGameSounds';
 import { useGameTable } from '@/hooks/game/useGameTable';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useLatest } from '@/hooks/useLatest';
 import { useStayAwake } from '@/hooks/useStayAwake';
 
+import { AfterPaint } from './AfterPaint';
 import { ColumnDialog } from './ColumnDialog';
 import { GameActions } from './GameActions';
 import { GameChips } from './GameChips';
@@ -40,6 +42,7 @@ export function GameFrame({ game, sync }: Props): ReactElement {
   const isLandscape = useIsLandscape();
   const { width, height } = useWindowDimensions();
   const guard = useRef<BoardGuard>(null);
+  const latest = useLatest(game);
   const [dialog, setDialog] = useState<GameDialog>();
   const [editedId, setEditedId] = useState<string>();
   useStayAwake(game.status !== 'finished');
@@ -58,7 +61,8 @@ export function GameFrame({ game, sync }: Props): ReactElement {
   }
 
   function undo(): void {
-    const target = game.undoTarget;
+    // The button may have been drawn before the latest entry.
+    const target = latest.current.undoTarget;
     if (target) guarded('undo', () => table.play({ kind: 'undo', target }));
   }
 
@@ -73,7 +77,7 @@ export function GameFrame({ game, sync }: Props): ReactElement {
   );
   const menu = <IconButton icon="ellipsis-horizontal" label="Game menu" onPress={() => setDialog('menu')} />;
   const header = (
-    <>
+    <AfterPaint>
       {!isFullscreen && (
         <TopBar
           title={isCramped ? undefined : game.name}
@@ -94,17 +98,19 @@ export function GameFrame({ game, sync }: Props): ReactElement {
         <SyncProblems logId={game.id} sync={sync} describe={(entry) => describeEntry(game, entry)} />
         <GameStanding table={table} isBrief={isFullscreen} onOpen={setDialog} />
       </ScrollView>
-    </>
+    </AfterPaint>
   );
   const actions = (
-    <GameActions table={table} onUndo={undo} onFinish={finish} onOpen={setDialog}>
-      {isFullscreen && (
-        <>
-          <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
-          {menu}
-        </>
-      )}
-    </GameActions>
+    <AfterPaint>
+      <GameActions table={table} onUndo={undo} onFinish={finish} onOpen={setDialog}>
+        {isFullscreen && (
+          <>
+            <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
+            {menu}
+          </>
+        )}
+      </GameActions>
+    </AfterPaint>
   );
 
   return (

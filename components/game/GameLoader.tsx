@@ -47,8 +47,7 @@ export function GameLoader({ gameId, children }: Props): ReactElement {
     if (parkedBecause) return problem('This game cannot be opened', parkedBecause);
     if (phase === 'loading' || connection === 'online' || connection === 'connecting')
       return <LoadingState />;
-    // A guest's game has no other copy, so one that is listed but missing was set aside at an earlier start.
-    if (phase === 'damaged' || (library.isGuest && library.games.index.rows.has(gameId))) {
+    if (phase === 'damaged') {
       return problem(
         'This game could not be read',
         'Its data on this device is damaged and was set aside. Your other games are safe.',
