@@ -10,6 +10,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useBroadcast } from '@/hooks/live/useBroadcast';
 import { useSession } from '@/hooks/store/useDevice';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { showToast } from '@/services/toast';
 
 import { LiveCodeCard } from './LiveCodeCard';
@@ -22,6 +23,7 @@ interface Props {
 export function BroadcastDialog({ game, onClose }: Props): ReactElement {
   const navigation = useNavigation();
   const { mode } = useSession();
+  const isLandscape = useIsLandscape();
   const { code, mayManage, start, stop, isKept, setKept } = useBroadcast(game);
 
   if (mode !== 'signedIn') {
@@ -47,7 +49,7 @@ export function BroadcastDialog({ game, onClose }: Props): ReactElement {
     showToast('Broadcast stopped');
     onClose();
   };
-  const actions = mayManage && (code || stop.isPending) && (
+  const stopButton = mayManage && (code || stop.isPending) && (
     <Button
       grow
       variant="destructive"
@@ -59,9 +61,16 @@ export function BroadcastDialog({ game, onClose }: Props): ReactElement {
   );
   const isStarting = start.isIdle || start.isPending;
 
+  // In a short window, a button that stays in view would cover the QR code.
   return (
-    <Dialog title="Broadcast" onClose={onClose} actions={actions}>
+    <Dialog title="Broadcast" onClose={onClose} actions={!isLandscape && stopButton}>
       {stop.error && <Banner tone="error" message={`Still live. ${stop.error.message}`} />}
+      {code && start.error && !stop.error && (
+        <Banner
+          tone="warning"
+          message={`Spectators may not see your latest scores. ${start.error.message}`}
+        />
+      )}
       {code && <LiveCodeCard code={code} gameName={game.name} />}
       {code && mayManage && (
         <SwitchRow
@@ -71,6 +80,7 @@ export function BroadcastDialog({ game, onClose }: Props): ReactElement {
           onChange={setKept}
         />
       )}
+      {isLandscape && stopButton}
       {!code && !mayManage && <AppText>This game is not live. Its scorekeeper can broadcast it.</AppText>}
       {!code && mayManage && isStarting && <LoadingState />}
       {!code && mayManage && !isStarting && stop.isIdle && (
