@@ -27,7 +27,7 @@ export function FinishForm({ game }: { game: Game }): ReactElement {
   const form = useFinishForm(game);
   const guard = useLeaveGuard(form.isNameChanged);
   const { preview, tieBreak, setTieBreak } = form;
-  const placings = placingsOf(displayColumns(preview.columns, user));
+  const placings = placingsOf({ columns: displayColumns(preview.columns, user) });
 
   function controlOf(column: Column): ReactElement | undefined {
     const { id: columnId, name, missedPlay, alwaysPlaced, place } = column;

@@ -48,7 +48,7 @@ export function SavedResult({ game }: { game: Game }): ReactElement {
         <ShareResult game={game} />
       </Card>
       <NextInNight game={game} />
-      {placingsOf(displayColumns(game.columns, user)).map((column) => (
+      {placingsOf({ columns: displayColumns(game.columns, user) }).map((column) => (
         <PlacingRow
           key={column.id}
           line={column}

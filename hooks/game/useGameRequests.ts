@@ -1,5 +1,5 @@
 import type { Game } from '@game-night/core';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useDevice, useLibrary } from '@/hooks/store/useDevice';
@@ -23,13 +23,14 @@ export function useViewerClaim(id: string): UseMutationResult<unknown, Error, st
 /** Hands a game back to whoever started it. They can do so offline; the group's owner needs the server. */
 export function useRemoveFromGroup({ id, info }: Game): UseMutationResult<unknown, Error, void> {
   const navigation = useNavigation();
+  const isOnBoard = useRoute().name === 'Game';
   const device = useDevice();
   const library = useLibrary();
   return useMutation({
     async mutationFn() {
       if (info.createdBy === library.user.id) return library.moveGame(id, null);
       await device.online(id, 'moveGame', { params: { id }, body: { groupId: null } });
-      if (navigation.isFocused()) navigation.goBack();
+      if (isOnBoard && navigation.isFocused()) navigation.goBack();
     },
   });
 }

@@ -50,7 +50,7 @@ export function previewFinish(
 }
 
 /** The columns that a result lists, best first. */
-export function placingsOf(columns: readonly Column[]): Column[] {
+export function placingsOf({ columns }: Pick<Game, 'columns'>): Column[] {
   return byPlace(columns.filter((column) => !column.isSpare));
 }
 
