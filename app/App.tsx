@@ -1,6 +1,5 @@
 import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
@@ -40,9 +39,7 @@ export function App(): ReactElement | null {
         <ErrorBoundary>
           <DeviceProvider>
             <NavigationContainer theme={NAVIGATION_THEME} linking={linking} documentTitle={documentTitle}>
-              <BottomSheetModalProvider>
-                <RootStack />
-              </BottomSheetModalProvider>
+              <RootStack />
             </NavigationContainer>
             <GuestDataOffer />
             <SoundsSetting />

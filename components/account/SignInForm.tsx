@@ -1,4 +1,4 @@
-import { logInSchema, signUpSchema } from '@game-night/core';
+import { GUEST_NAME, logInSchema, signUpSchema } from '@game-night/core';
 import { type ReactElement, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
@@ -17,16 +17,13 @@ const CHOICES = [
   { value: true, label: 'I’m new' },
 ];
 
-/** The name that a guest has until they choose one. */
-const UNCHOSEN_NAME = 'Me';
-
 export function SignInForm(): ReactElement {
   const device = useDevice();
   const { mode, user } = useSession();
   const [isNew, setIsNew] = useState(false);
   const emailInput = useRef<TextInput>(null);
   const passwordInput = useRef<TextInput>(null);
-  const hasChosenName = mode === 'guest' && user.displayName !== UNCHOSEN_NAME;
+  const hasChosenName = mode === 'guest' && user.displayName !== GUEST_NAME;
   const form = useSchemaForm({
     schema: isNew ? signUpSchema : logInSchema,
     initialValues: {

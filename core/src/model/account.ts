@@ -4,6 +4,8 @@ import { LIMITS } from './limits';
 
 /** The user id of someone playing without an account. */
 export const GUEST_ID = 'guest';
+/** What a guest is called until they say. */
+export const GUEST_NAME = 'Me';
 
 export const emailSchema = z
   .string()

@@ -13,3 +13,10 @@ export const PLAYER_COLORS = [
 export function colorAt(position: number): string {
   return (PLAYER_COLORS[position % PLAYER_COLORS.length] ?? PLAYER_COLORS[0]).hex;
 }
+
+/** The preferred colour unless someone has it, then the first that no one has. */
+export function freeColor(preferred: string | undefined, others: readonly { color: string }[]): string {
+  const taken = new Set(others.map(({ color }) => color));
+  const choices = [preferred, ...PLAYER_COLORS.map(({ hex }) => hex)];
+  return choices.find((hex) => hex !== undefined && !taken.has(hex)) ?? colorAt(others.length);
+}

@@ -1,7 +1,7 @@
 import type { Column, Game } from '../game/types';
 import type { Group } from '../group/replay';
 import type { User } from '../model/account';
-import { PLAYER_COLORS } from '../model/colors';
+import { freeColor } from '../model/colors';
 import type { GameSummary } from '../model/game';
 import { gameKey } from '../model/names';
 import { listed } from '../model/wording';
@@ -22,8 +22,7 @@ export function displayColumns(
   const own = columns.find(({ id }) => id === ownId);
   if (!own) return columns;
   const others = columns.filter((column) => column !== own);
-  const taken = new Set([user.color, ...others.map(({ color }) => color)]);
-  const free = PLAYER_COLORS.find(({ hex }) => !taken.has(hex))?.hex ?? user.color;
+  const free = freeColor(undefined, [user, ...others]);
   return [
     { ...own, color: user.color },
     ...others.map((column) => (column.color === user.color ? { ...column, color: free } : column)),

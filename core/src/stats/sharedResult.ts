@@ -15,7 +15,7 @@ export function sharedResult(game: Game, day: string): SharedResult {
     title: game.name,
     subtitle: game.winDirection === 'low' ? `${day} · low score wins` : day,
     headline: game.headline,
-    lines: placingsOf(game.columns).map(({ id, place, name, color, total }) => ({
+    lines: placingsOf(game).map(({ id, place, name, color, total }) => ({
       id,
       place: place === null ? '–' : ordinal(place),
       name,

@@ -59,7 +59,7 @@ export class Games {
     log.changed.subscribe(() => {
       // With more to send, what the server last reported no longer vouches for this log.
       const row = this.index.rows.get(id);
-      if (row?.serverHead !== undefined && log.unsent.size > 0) this.index.set(id, { summary: row.summary });
+      if (row?.serverHead && log.unsent.size > 0) this.index.set(id, { ...row, serverHead: 0 });
       this.settleSoon(log);
     });
     return log;

@@ -1,6 +1,7 @@
 import type { Game } from '../game/types';
 import { findGameTypeNamed } from '../group/gameTypes';
 import { seatOf } from '../group/seats';
+import { freeColor } from '../model/colors';
 import { nameSchema, type WinDirection } from '../model/fields';
 import { type GameEntry, type Seat, seatSchema, SETUP_STEP } from '../model/gameEntries';
 import { type GameType, QUICK_GAME } from '../model/gameType';
@@ -59,11 +60,17 @@ export function shareGameType(library: Library, groupId: string | null, gameType
 }
 
 /** The player of that name in a group, or on the shelf for null, added if they are new and there is room. */
-export function ensurePlayer(library: Library, groupId: string | null, name: string): Player | undefined {
+export function ensurePlayer(
+  library: Library,
+  groupId: string | null,
+  name: string,
+  preferredColor?: string,
+): Player | undefined {
   const roster = library.rosterOf(groupId);
   if (roster && !roster.named(name) && roster.size < LIMITS.players) {
     const playerId = library.platform.newId();
-    void library.appendGroup(groupId ?? library.shelfId, [{ kind: 'player', playerId, name }]);
+    const color = freeColor(preferredColor, roster.players);
+    void library.appendGroup(groupId ?? library.shelfId, [{ kind: 'player', playerId, name, color }]);
   }
   return library.rosterOf(groupId)?.named(name);
 }
@@ -74,7 +81,8 @@ function seatPlayers(library: Library, game: Game): Draft<GameEntry>[] {
   return game.columns.flatMap((column) => {
     if (!column.isNamed || column.teamName || column.partnerIds.length > 0) return [];
     const player =
-      library.rosterOf(groupId)?.playersIn(column)[0] ?? ensurePlayer(library, groupId, column.name);
+      library.rosterOf(groupId)?.playersIn(column)[0] ??
+      ensurePlayer(library, groupId, column.name, column.color);
     if (!player || (player.id === column.playerId && player.name === column.label)) return [];
     return [{ ...seatOf([player]), color: column.color, kind: 'column', columnId: column.id }];
   });

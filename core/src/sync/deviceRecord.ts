@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { profileSchema, userSchema } from '../model/account';
+import { GUEST_NAME, profileSchema, userSchema } from '../model/account';
 import { colorAt } from '../model/colors';
 import { idSchema } from '../model/fields';
 import { type Disk, readJson } from '../store/disk';
@@ -38,6 +38,6 @@ export async function readDeviceRecord(disk: Disk, newId: () => string): Promise
     throw new Error(
       'The games on this device were saved by a newer Game Night. Update the app to open them.',
     );
-  const guest = { displayName: 'Me', color: colorAt(0) };
+  const guest = { displayName: GUEST_NAME, color: colorAt(0) };
   return { format: STORAGE_FORMAT, deviceId: newId(), server: null, guest, account: null, guestData: null };
 }

@@ -1,4 +1,4 @@
-import type { Refusal } from '../model/refusal';
+import { isRefusal, type Refusal } from '../model/refusal';
 import type { GameLog } from '../store/gameLog';
 import { releaseGame } from '../store/handover';
 import { isFinalRefusal, type SyncContext } from './context';
@@ -65,9 +65,6 @@ async function answerRefusal(context: SyncContext, log: GameLog, refusal: Refusa
     return lanes.kick(log.id);
   }
   const isOutOfReach = refusal.code === 'forbidden' || refusal.code === 'deleted';
-  // The cause may be the group's: its lane keeps copies of this user's games, or sends it again.
-  if (info?.groupId && (isOutOfReach || refusal.code === 'not_found')) await lanes.finish(info.groupId);
-  if (log.gone) return;
   const holdsUnsent = log.unsent.size > 0 || log.refused.size > 0;
   if (!isOutOfReach || (refusal.code === 'deleted' && holdsUnsent)) {
     if (info) void log.doubt();
@@ -84,7 +81,13 @@ export async function syncGame(context: SyncContext, id: string): Promise<void> 
   if (log.gone) return;
   if (log.state.deleted) return sendDeletion(context, log);
   try {
-    await send(context, log);
+    await send(context, log).catch(async (error: unknown) => {
+      const groupId = log.state.info?.groupId;
+      if (!groupId || !isRefusal(error, 'forbidden', 'deleted', 'not_found')) throw error;
+      // The cause may be the group's: its lane keeps copies of this user's games, or sends it again.
+      await context.lanes.finish(groupId);
+      if (!log.gone) await send(context, log);
+    });
     log.park(undefined);
     log.isChecked = true;
     context.library.games.settleSoon(log);

@@ -1,12 +1,11 @@
 import {
   checkGroupLimits,
-  colorAt,
+  freeColor,
   type Group,
   type GroupEntry,
   type GroupInfo,
   isShelfId,
   type LoggedGroupEntry,
-  PLAYER_COLORS,
   Refusal,
   replayGroup,
   type User,
@@ -133,11 +132,8 @@ export async function addPlayerFor(
   { displayName: name, color: preferred }: Pick<User, 'displayName' | 'color'>,
 ): Promise<string> {
   const { players } = (await replayOfGroup(writer, group)).roster;
-  const taken = new Set(players.map((player) => player.color));
   // Every account starts with the same colour, and members should not all look alike.
-  const color =
-    [preferred, ...PLAYER_COLORS.map(({ hex }) => hex)].find((hex) => !taken.has(hex)) ??
-    colorAt(players.length);
+  const color = freeColor(preferred, players);
   const playerId = newId(writer.random);
   await appendToGroup(writer, group, authorId, [
     { ...serverStamp(writer, group), kind: 'player', playerId, name, color },

@@ -92,7 +92,7 @@ export async function checkListsAgree(world: World, phone: Phone, person: Person
   const settled = (summaries: typeof games) =>
     byId(
       summaries
-        .filter(({ id }) => !isParked(id) && !isRevived(id))
+        .filter(({ id, groupId }) => !isParked(id) && !isParked(groupId ?? '') && !isRevived(id))
         .map((game) =>
           game.status === 'finished' ? game : { id: game.id, groupId: game.groupId, status: game.status },
         ),
@@ -102,7 +102,7 @@ export async function checkListsAgree(world: World, phone: Phone, person: Person
     settled(games),
     `${phone.name}: history differs`,
   );
-  return games.map(({ id }) => id).filter((id) => !isRevived(id));
+  return games.filter(({ id, groupId }) => !isRevived(id) && !isParked(groupId ?? '')).map(({ id }) => id);
 }
 
 export async function checkGameAgrees(world: World, phone: Phone, person: Person, id: string): Promise<void> {
