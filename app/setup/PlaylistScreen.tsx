@@ -2,7 +2,7 @@ import { addToPlaylist, duplicatePlaylist, editPlaylist, gamesOfPlaylist } from 
 import { type ReactElement, useState } from 'react';
 
 import { PlaylistGames } from '@/components/playlist/PlaylistGames';
-import { PlaylistNameDialog } from '@/components/playlist/PlaylistNameDialog';
+import { NameDialog } from '@/components/group/NameDialog';
 import { GameTypePicker } from '@/components/setup/GameTypePicker';
 import { MissingScreen } from '@/components/setup/MissingScreen';
 import { ActionMenu } from '@/components/ui/ActionMenu';
@@ -86,7 +86,8 @@ export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>): 
         />
       )}
       {open === 'rename' && (
-        <PlaylistNameDialog
+        <NameDialog
+          label="Playlist name"
           title="Rename playlist"
           initial={playlist.name}
           submitLabel="Save"

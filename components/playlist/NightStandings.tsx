@@ -1,10 +1,9 @@
 import { describeNightWinners, type NightProgress } from '@game-night/core';
 import type { ReactElement } from 'react';
 
+import { StandingsList } from '@/components/group/StandingsList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-
-import { StandingsList } from './StandingsList';
 
 export function NightStandings({
   progress: { current, results },
@@ -24,7 +23,7 @@ export function NightStandings({
         />
       )}
       {!!winners && <SectionTitle title={current ? 'Standings so far' : 'Standings'} />}
-      <StandingsList results={results} />
+      {!!winners && <StandingsList results={results} />}
     </>
   );
 }

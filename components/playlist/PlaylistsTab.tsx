@@ -1,19 +1,19 @@
 import { createPlaylist, DELETED_GAME, gamesOfPlaylist, type Group } from '@game-night/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
+import { listStyles } from '@/components/group/listStyles';
+import { NameDialog } from '@/components/group/NameDialog';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { space } from '@/constants/theme';
 import { useNights } from '@/hooks/setup/useNights';
 import { useLibrary } from '@/hooks/store/useDevice';
 
 import { NightRow } from './NightRow';
-import { PlaylistNameDialog } from './PlaylistNameDialog';
 
 const NIGHTS_AT_A_TIME = 10;
 
@@ -27,7 +27,7 @@ export function PlaylistsTab({ group }: { group: Group }): ReactElement {
   const create = { label: 'New playlist', icon: 'add', onPress: () => setIsNaming(true) } as const;
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={listStyles.page}>
       {group.playlists.map((playlist) => {
         const games = gamesOfPlaylist(group, playlist);
         const params = { groupId, playlistId: playlist.id };
@@ -69,8 +69,10 @@ export function PlaylistsTab({ group }: { group: Group }): ReactElement {
         <Button label="Show earlier nights" onPress={() => setNightCount(nightCount + NIGHTS_AT_A_TIME)} />
       )}
       {isNaming && (
-        <PlaylistNameDialog
+        <NameDialog
+          label="Playlist name"
           title="New playlist"
+          placeholder="Friday classics"
           submitLabel="Create"
           onClose={() => setIsNaming(false)}
           onSubmit={(name) =>
@@ -81,7 +83,3 @@ export function PlaylistsTab({ group }: { group: Group }): ReactElement {
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
-});
