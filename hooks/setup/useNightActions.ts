@@ -11,6 +11,7 @@ import {
   seatLineup,
   tableFor,
   withGroupDefaults,
+  withOwnSide,
 } from '@game-night/core';
 import { useNavigation } from '@react-navigation/native';
 
@@ -52,7 +53,7 @@ export function useNightActions(group: Group, progress: NightProgress): NightAct
         actions.playWith(slot, { gameType: withGroupDefaults(type, group), groupId: group.id, seats });
     },
     playWith(slot, setup) {
-      const gameId = startGame(setup);
+      const gameId = startGame(withOwnSide(setup, group.roster.playerOfUser(library.user.id)?.id));
       if (gameId) attempt(() => fillNightSlot(library, placeOf(slot), gameId));
     },
     changeTable: (slot) => navigation.navigate('NightTable', placeOf(slot)),

@@ -5,7 +5,7 @@ import { nameSchema, targetSchema, wholeNumberSchema, winDirectionSchema } from 
 import { type GameType, QUICK_GAME } from '../model/gameType';
 import { LIMITS } from '../model/limits';
 import { gameKey } from '../model/names';
-import { parseOrRefuse } from '../model/refusal';
+import { parseOrRefuse, Refusal } from '../model/refusal';
 import type { Library } from '../store/library';
 import { typedNumber } from './settings';
 
@@ -71,19 +71,20 @@ function unlist(library: Library, group: Group, type: GameType | undefined): voi
 export function saveCustomGame(library: Library, form: CustomGameForm, editing?: GameType): GameType {
   const groups = groupsOf(library);
   const { homeIds, ...fields } = parseOrRefuse(customGameSchema(groups, editing), form);
-  const blank = { ...QUICK_GAME, id: library.platform.newId(), builtIn: false };
-  const saved = { ...(editing ?? blank), ...fields };
-  for (const group of groups) {
-    if (!homeIds.includes(group.id)) {
-      unlist(library, group, editing);
-      continue;
-    }
-    // A copy keeps its id, which the group's playlists point at.
-    const copies = copiesIn(group, editing);
-    for (const { id } of copies.length > 0 ? copies : [saved]) {
-      void library.appendGroup(group.id, [{ kind: 'gameType', gameType: { ...saved, id } }]);
-    }
-  }
+  const game = { ...(editing ?? QUICK_GAME), ...fields, builtIn: false };
+  const homes = groups.filter(({ id }) => homeIds.includes(id));
+  const [saved] = homes.flatMap((group) => {
+    // A copy keeps its id, which playlists point at. No two groups share one, since each may rename its own.
+    const ids = copiesIn(group, editing).map(({ id }) => id);
+    const copies = (ids.length > 0 ? ids : [library.platform.newId()]).map((id) => ({ ...game, id }));
+    void library.appendGroup(
+      group.id,
+      copies.map((gameType) => ({ kind: 'gameType', gameType })),
+    );
+    return copies;
+  });
+  if (!saved) throw new Refusal('not_found', 'That group is no longer on this device. Choose another.');
+  for (const group of groups) if (!homes.includes(group)) unlist(library, group, editing);
   return saved;
 }
 

@@ -30,6 +30,16 @@ export function sidelineSetup(type: GameType, groupId: string | null, sides: Sid
   };
 }
 
+/** For a sideline game that was seated like any other table: the keeper's side is the one they play on. */
+export function withOwnSide(setup: GameSetup, playerId: string | undefined): GameSetup {
+  const { gameType, seats } = setup;
+  if (gameType?.category !== 'sideline') return setup;
+  const side = seats.findIndex(
+    (seat) => playerId && [seat.playerId, ...(seat.partnerIds ?? [])].includes(playerId),
+  );
+  return { ...setup, gameType: withOption(gameType, 'ownSide', Math.max(0, side)) };
+}
+
 /** Those whose name holds what was typed, each once: the team's own opponents first, then the latest met. */
 export function earlierOpponents(
   newestFirst: readonly GameSummary[],

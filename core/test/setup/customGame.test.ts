@@ -11,14 +11,15 @@ const FORM = {
   hasDealer: false,
 } as const;
 
-test('lists a game in exactly the chosen homes, under one id', async () => {
+test('lists a game in exactly the chosen homes, each copy under an id of its own', async () => {
   const { library, groupId, group } = await openClub();
   const type = saveCustomGame(library, { ...FORM, homeIds: [library.shelfId] });
   expect(group(library.shelfId).gameTypes).toMatchObject([
     { name: 'Farkle', targetScore: 10_000, rounds: null, builtIn: false },
   ]);
-  saveCustomGame(library, customGameForm(type, [groupId]), type);
-  expect([group(library.shelfId).gameTypes, group().gameTypes]).toEqual([[], [type]]);
+  const moved = saveCustomGame(library, customGameForm(type, [groupId]), type);
+  expect(moved.id).not.toBe(type.id);
+  expect([group(library.shelfId).gameTypes, group().gameTypes]).toEqual([[], [{ ...type, id: moved.id }]]);
 });
 
 test.each<[Partial<CustomGameForm>, string]>([
@@ -42,12 +43,13 @@ test('editing and deleting a type leave a game of it as it was', async () => {
   const { library, groupId, group } = await openClub();
   const type = saveCustomGame(library, { ...FORM, homeIds: [groupId, library.shelfId] });
   const id = startGame(library, { gameType: type, groupId, seats: [{}, {}] });
+  const listedId = group().gameTypes[0]?.id;
   const edited = saveCustomGame(
     library,
     { ...FORM, name: 'Zilch', winDirection: 'low', homeIds: [groupId] },
     type,
   );
-  expect(group().gameTypes).toMatchObject([{ id: type.id, name: 'Zilch', winDirection: 'low' }]);
+  expect(group().gameTypes).toMatchObject([{ id: listedId, name: 'Zilch', winDirection: 'low' }]);
   deleteCustomGame(library, edited);
   expect(group().gameTypes).toEqual([]);
   expect(await gameIn(library, id)).toMatchObject({ name: 'Farkle', winDirection: 'high' });
