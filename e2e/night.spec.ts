@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { button, shown } from './scoring';
-import { makeClub, pickPlayers, playRound } from './setupSteps';
+import { makeClub, pickPlayers, placings, playRound } from './setupSteps';
 import { expect, expectAccessible, test } from './support';
 
 const playlistOf = (...gameTypeIds: string[]) => ({
@@ -15,17 +15,13 @@ const tab = (page: Page, name: string) => page.getByRole('tab', { name }).click(
 
 const games = (page: Page) => shown(page, /^\d+\. /);
 
-const standings = (page: Page) => page.getByRole('list', { name: 'Standings' }).getByRole('listitem');
-
 const STANDINGS = [
-  ['1st', 'Ben', '1.7', '1win'],
-  ['2nd', 'Ana', '2.7', '1win'],
-  ['3rd', 'Dee', '3', '1win'],
-  ['4th', 'Cy', '3', '0wins'],
-  ['5th', 'Eli', '4.7', '0wins'],
-].map(
-  ([rank, name, average, wins]) => new RegExp(`^${rank}.${name}3 games · average place ${average}${wins}$`),
-);
+  '1st: Ben, 1. 1 win in 3 games · average place 1.67',
+  '2nd: Ana, 1. 1 win in 3 games · average place 2.67',
+  '3rd: Dee, 1. 1 win in 3 games · average place 3.0',
+  '4th: Cy, 0. 0 wins in 3 games · average place 3.0',
+  '5th: Eli, 0. 0 wins in 3 games · average place 4.67',
+];
 
 async function addGame(page: Page, name: string) {
   await button(page, 'Add a game').click();
@@ -89,7 +85,7 @@ test('a whole night ends with the same history and standings on every device', a
   await button(ben, 'See the night’s standings').click();
 
   await expect(shown(ben, 'Ben wins the night')).toBeVisible();
-  await expect(standings(ben)).toHaveText(STANDINGS);
+  await expect.poll(() => placings(ben)).toEqual(STANDINGS);
   await expectAccessible(ben);
 
   for (const page of [ana, ben]) await page.goto(path);
@@ -106,11 +102,11 @@ test('a whole night ends with the same history and standings on every device', a
       won('Hearts', 'Ana'),
     ]);
     await page.getByRole('radio', { name: 'Standings' }).click();
-    await expect(standings(page)).toHaveText(STANDINGS);
+    await expect.poll(() => placings(page)).toEqual(STANDINGS);
     await tab(page, 'Playlists');
     await page.getByRole('button', { name: /3 games played/ }).click();
     await expect(shown(page, 'Ben wins the night')).toBeVisible();
-    await expect(standings(page)).toHaveText(STANDINGS);
+    await expect.poll(() => placings(page)).toEqual(STANDINGS);
   }
 });
 

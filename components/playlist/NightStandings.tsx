@@ -1,9 +1,10 @@
 import { describeNightWinners, type NightProgress } from '@game-night/core';
 import type { ReactElement } from 'react';
 
-import { StandingsList } from '@/components/group/StandingsList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+
+import { StandingsList } from './StandingsList';
 
 export function NightStandings({
   progress: { current, results },
@@ -23,7 +24,7 @@ export function NightStandings({
         />
       )}
       {!!winners && <SectionTitle title={current ? 'Standings so far' : 'Standings'} />}
-      {!!winners && <StandingsList results={results} />}
+      <StandingsList results={results} />
     </>
   );
 }
