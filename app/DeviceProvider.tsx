@@ -8,9 +8,10 @@ import { DeviceContext, useLibrary } from '@/hooks/store/useDevice';
 import { useDeviceStart } from '@/hooks/store/useDeviceStart';
 
 // A call that needs the server must fail when offline, not wait and look as if it were queued.
+// The few answers are kept while the account is, and a finished call keeps nothing, its password least of all.
 const QUERY_DEFAULTS = {
-  queries: { networkMode: 'always', retry: false },
-  mutations: { networkMode: 'always' },
+  queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+  mutations: { networkMode: 'always', gcTime: 0 },
 } as const;
 
 function QueryProvider({ children }: PropsWithChildren): ReactElement {
