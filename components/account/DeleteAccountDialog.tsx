@@ -32,15 +32,15 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
   });
 
   if (owned.length > 0 && !form.isBusy) {
-    const open = (): void => {
+    const open = (groupId: string): void => {
       onClose();
-      navigation.navigate('Tabs', { screen: 'Groups' }, { pop: true });
+      navigation.navigate('Group', { groupId });
     };
     return (
       <Dialog title="Your groups need an owner" onClose={onClose}>
         <AppText>Before you delete your account, pass each of these to another member or delete it.</AppText>
         {owned.map(({ group }) => (
-          <ValueRow key={group.id} icon="people-outline" label={group.name} onPress={open} />
+          <ValueRow key={group.id} icon="people-outline" label={group.name} onPress={() => open(group.id)} />
         ))}
       </Dialog>
     );
