@@ -3,9 +3,9 @@ import type { ServerClock } from '../store/store';
 import type { Outgoing, Peer } from './peer';
 
 /** A socket write takes about 0.01 ms, so this leaves three quarters of a core free under a burst. */
-const REST_MS_PER_WATCHER = 0.04;
+const REST_MS_PER_WATCHER = 0.03;
 const SHORTEST_REST_MS = 15;
-const LONGEST_REST_MS = 150;
+const LONGEST_REST_MS = 60;
 
 /** Sends one board to many: the first change at once, and only the latest in a burst or to a slow reader. */
 export class BoardFeed {
@@ -50,9 +50,10 @@ export class BoardFeed {
     const { size } = this.watchers;
     if (size === 0 || !board || board.text === this.latest?.text) return this.wake();
     const rest = Math.min(Math.max(size * REST_MS_PER_WATCHER, SHORTEST_REST_MS), LONGEST_REST_MS);
-    this.cancelRest = this.clock.after(Math.round(rest), () => this.wake());
     this.latest = board;
     for (const peer of this.watchers) this.deliver(peer);
+    // Counted from the last write, or a large crowd would leave no time to store the scores that wait.
+    this.cancelRest = this.clock.after(Math.round(rest), () => this.wake());
   }
 
   private wake(): void {

@@ -1,5 +1,6 @@
 import { Refusal, shelfIdOf, type User } from '@game-night/core';
 import { milliseconds } from 'date-fns/milliseconds';
+import { prepared } from '../db/prepared';
 import type { UserRow } from '../db/schema';
 import { lockLog } from './logs';
 import type { Reader, Store, Writer } from './store';
@@ -34,15 +35,18 @@ export async function lockUser(writer: Writer, userId: string): Promise<UserRow>
   return user;
 }
 
+const selectSession = prepared((db, tokenHash: string) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select('expiresAt')
+    .where('tokenHash', '=', tokenHash),
+);
+
 export async function authenticate(store: Store, tokenHash: string): Promise<Session> {
   const { user, isDue } = await store.read(async ({ db, now }) => {
-    const found = await db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .selectAll('users')
-      .select('expiresAt')
-      .where('tokenHash', '=', tokenHash)
-      .executeTakeFirst();
+    const [found] = await selectSession(db, tokenHash);
     if (!found || found.expiresAt <= now) throw signedOut();
     return { user: found, isDue: found.expiresAt < now + SESSION_MS - RENEW_AFTER_MS };
   });

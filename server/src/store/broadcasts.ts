@@ -1,5 +1,6 @@
 import { NO_LIVE_GAME, readLiveCode, Refusal } from '@game-night/core';
 import { milliseconds } from 'date-fns/milliseconds';
+import { prepared } from '../db/prepared';
 import type { BroadcastRow } from '../db/schema';
 import type { GameRecord } from './games';
 import type { Reader, Writer } from './store';
@@ -16,22 +17,24 @@ export function noLiveGame(): Refusal {
   return new Refusal('not_found', NO_LIVE_GAME);
 }
 
+const selectBroadcast = prepared((db, code: string, now: number) =>
+  db.selectFrom('broadcasts').selectAll().where('code', '=', code).where('expiresAt', '>', now),
+);
+
+const updateExpiry = prepared((db, gameId: string, expiresAt: number) =>
+  db.updateTable('broadcasts').set({ expiresAt }).where('gameId', '=', gameId),
+);
+
 /** Unknown, stopped and expired codes are refused alike. */
 export async function requireBroadcast({ db, now }: Reader, typed: string): Promise<BroadcastRow> {
-  const broadcast = await db
-    .selectFrom('broadcasts')
-    .selectAll()
-    .where('code', '=', readLiveCode(typed)?.code ?? '')
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+  const [broadcast] = await selectBroadcast(db, readLiveCode(typed)?.code ?? '', now);
   if (!broadcast) throw noLiveGame();
   return broadcast;
 }
 
 export async function renewBroadcast(writer: Writer, game: GameRecord): Promise<void> {
   if (game.code === null) return;
-  const expiresAt = expiryOf(writer, game);
-  await writer.db.updateTable('broadcasts').set({ expiresAt }).where('gameId', '=', game.id).execute();
+  await updateExpiry(writer.db, game.id, expiryOf(writer, game));
 }
 
 /** Ends a game's broadcast, and clears away an expired one. */

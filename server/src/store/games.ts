@@ -6,6 +6,7 @@ import {
   type LoggedGameEntry,
   mayTakeOver,
 } from '@game-night/core';
+import { prepared } from '../db/prepared';
 import type { GameRow, LogRow } from '../db/schema';
 import { isMember, noAccess, replayOfGroup, requireGroup } from './groups';
 import { absenceOf, lockLog } from './logs';
@@ -16,15 +17,18 @@ export interface GameRecord extends GameRow, LogRow {
   code: string | null;
 }
 
-export async function requireGame(reader: Reader, id: string): Promise<GameRecord> {
-  const game = await reader.db
+const selectGame = prepared((db, id: string, now: number) =>
+  db
     .selectFrom('games')
     .innerJoin('logs', 'logs.id', 'games.id')
-    .leftJoin('broadcasts', (join) => join.onRef('gameId', '=', 'games.id').on('expiresAt', '>', reader.now))
+    .leftJoin('broadcasts', (join) => join.onRef('gameId', '=', 'games.id').on('expiresAt', '>', now))
     .selectAll(['games', 'logs'])
     .select('code')
-    .where('games.id', '=', id)
-    .executeTakeFirst();
+    .where('games.id', '=', id),
+);
+
+export async function requireGame(reader: Reader, id: string): Promise<GameRecord> {
+  const [game] = await selectGame(reader.db, id, reader.now);
   if (!game) throw await absenceOf(reader, 'game', id);
   return game;
 }

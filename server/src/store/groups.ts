@@ -10,6 +10,7 @@ import {
   replayGroup,
   type User,
 } from '@game-night/core';
+import { prepared } from '../db/prepared';
 import type { GroupRow, LogRow } from '../db/schema';
 import { absenceOf, insertEntries, insertLog, lockLog, serverStamp, withoutRepeats } from './logs';
 import type { Reader, Writer } from './store';
@@ -17,13 +18,26 @@ import { newId } from './tokens';
 
 export type GroupRecord = GroupRow & LogRow;
 
-export function findGroup({ db }: Reader, id: string): Promise<GroupRecord | undefined> {
-  return db
-    .selectFrom('groups')
-    .innerJoin('logs', 'logs.id', 'groups.id')
-    .selectAll()
-    .where('groups.id', '=', id)
-    .executeTakeFirst();
+const selectGroup = prepared((db, id: string) =>
+  db.selectFrom('groups').innerJoin('logs', 'logs.id', 'groups.id').selectAll().where('groups.id', '=', id),
+);
+
+const selectMember = prepared((db, groupId: string, userId: string) =>
+  db.selectFrom('members').select('userId').where('groupId', '=', groupId).where('userId', '=', userId),
+);
+
+const selectMembers = prepared((db, groupId: string) =>
+  db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .select(['userId', 'playerId', 'displayName', 'color'])
+    .where('groupId', '=', groupId)
+    .orderBy('joinedAt')
+    .orderBy('userId'),
+);
+
+export async function findGroup({ db }: Reader, id: string): Promise<GroupRecord | undefined> {
+  return (await selectGroup(db, id))[0];
 }
 
 export async function requireGroup(reader: Reader, id: string): Promise<GroupRecord> {
@@ -33,13 +47,7 @@ export async function requireGroup(reader: Reader, id: string): Promise<GroupRec
 }
 
 export async function isMember({ db }: Reader, groupId: string, userId: string): Promise<boolean> {
-  const member = await db
-    .selectFrom('members')
-    .select('userId')
-    .where('groupId', '=', groupId)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  return member !== undefined;
+  return (await selectMember(db, groupId, userId)).length > 0;
 }
 
 export function noAccess(kind: LogRow['kind']): Refusal {
@@ -74,14 +82,7 @@ export function groupsOf({ db }: Reader, userId: string): Promise<GroupRecord[]>
 
 export async function groupInfoOf({ db }: Reader, group: GroupRow): Promise<GroupInfo> {
   const { id, name, ownerId, inviteToken, createdAt } = group;
-  const members = await db
-    .selectFrom('members')
-    .innerJoin('users', 'users.id', 'members.userId')
-    .select(['userId', 'playerId', 'displayName', 'color'])
-    .where('groupId', '=', id)
-    .orderBy('joinedAt')
-    .orderBy('userId')
-    .execute();
+  const members = await selectMembers(db, id);
   return { id, name, ownerId, members, inviteToken, createdAt };
 }
 

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { StoredEntry } from '../db/notices';
+import { prepared } from '../db/prepared';
 import type { Db, LogRow } from '../db/schema';
 
 /** In bytes of JSON: about 250,000 usual entries, and some 100 MB of heap with their replays. */
@@ -12,20 +13,23 @@ interface Held {
   size: number;
 }
 
+const selectBodies = prepared((db, logId: string, after: number, last: number) =>
+  db
+    .selectFrom('entries')
+    .select('body')
+    .where('logId', '=', logId)
+    .where('seq', '>', after)
+    .where('seq', '<=', last)
+    .orderBy('seq'),
+);
+
 export async function selectEntries(
   db: Db,
   logId: string,
   after: number,
   last?: number,
 ): Promise<StoredEntry[]> {
-  const rows = await db
-    .selectFrom('entries')
-    .select('body')
-    .where('logId', '=', logId)
-    .where('seq', '>', after)
-    .where('seq', '<=', last ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('seq')
-    .execute();
+  const rows = await selectBodies(db, logId, after, last ?? Number.MAX_SAFE_INTEGER);
   return rows.map(({ body }) => JSON.parse(body) as StoredEntry);
 }
 

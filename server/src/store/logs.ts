@@ -1,5 +1,6 @@
 import { formatNumber, isShelfId, isStampAllowed, LIMITS, nextStamp, Refusal } from '@game-night/core';
 import type { Entry, StoredEntry } from '../db/notices';
+import { prepared } from '../db/prepared';
 import type { LogKind, LogRow } from '../db/schema';
 import { selectEntries } from './logCache';
 import type { Reader, Writer } from './store';
@@ -86,6 +87,10 @@ export async function readLog<Stored extends StoredEntry>(
   return { entries: entries as Stored[], head, reset };
 }
 
+const selectAuthors = prepared((db, logId: string, ...ids: string[]) =>
+  db.selectFrom('entries').select(['id', 'authorId']).where('logId', '=', logId).where('id', 'in', ids),
+);
+
 /** The entries that the log lacks, each once. */
 export async function withoutRepeats<Given extends Entry>(
   { db }: Reader,
@@ -95,12 +100,7 @@ export async function withoutRepeats<Given extends Entry>(
 ): Promise<Given[]> {
   if (entries.length === 0) return [];
   const ids = entries.map(({ id }) => id);
-  const stored = await db
-    .selectFrom('entries')
-    .select(['id', 'authorId'])
-    .where('logId', '=', logId)
-    .where('id', 'in', ids)
-    .execute();
+  const stored = await selectAuthors(db, logId, ...ids);
   const foreign = stored.find((row) => row.authorId !== authorId);
   if (foreign) throw new Refusal('id_taken', "Someone else's entry has that id.", foreign.id);
   const seen = new Set(stored.map(({ id }) => id));
@@ -129,6 +129,21 @@ function extend(log: LogRow, entry: Entry, size: number): void {
   log.size += size;
 }
 
+/** Takes each row as three values: its seq, its id and its body. */
+const insertRows = prepared((db, logId: string, authorId: string, ...values: (string | number)[]) =>
+  db.insertInto('entries').values(
+    Array.from({ length: values.length / 3 }, (_, row) => {
+      const [seq, id, body] = values.slice(row * 3, row * 3 + 3) as [number, string, string];
+      return { logId, authorId, seq, id, body };
+    }),
+  ),
+);
+
+const updateHead = prepared(
+  (db, id: string, head: number, headId: string | null, newestStamp: number, size: number) =>
+    db.updateTable('logs').set({ head, headId, newestStamp, size }).where('id', '=', id),
+);
+
 /** Adds entries to a locked log, and brings the given row up to date. */
 export async function insertEntries(
   writer: Writer,
@@ -145,19 +160,14 @@ export async function insertEntries(
     authorId,
     receivedAt: writer.now,
   }));
-  const rows = entries.map((entry) => {
+  const rows = entries.flatMap((entry) => {
     const body = JSON.stringify(entry);
     extend(log, entry, Buffer.byteLength(body));
-    return { logId, seq: entry.seq, id: entry.id, authorId, body };
+    return [entry.seq, entry.id, body];
   });
-  const { head, headId, newestStamp, size } = log;
   writer.logs.wrote(logId);
-  await writer.db.insertInto('entries').values(rows).execute();
-  await writer.db
-    .updateTable('logs')
-    .set({ head, headId, newestStamp, size })
-    .where('id', '=', logId)
-    .execute();
+  await insertRows(writer.db, logId, authorId, ...rows);
+  await updateHead(writer.db, logId, log.head, log.headId, log.newestStamp, log.size);
   const freshId = isFresh ? entries[0]?.id : undefined;
   writer.notify({ type: 'entries', logId, after, count: entries.length, entries, freshId });
 }
