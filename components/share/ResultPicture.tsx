@@ -46,5 +46,5 @@ export function ResultPicture({ result, ref }: { result: SharedResult; ref: Ref<
 const styles = StyleSheet.create({
   picture: { gap: space.md, padding: space.md },
   place: { minWidth: space.xl },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

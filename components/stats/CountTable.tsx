@@ -52,6 +52,6 @@ export function CountTable({ headings: [nameHeading, ...headings], rows }: Props
 const styles = StyleSheet.create({
   head: { paddingBottom: space.sm },
   row: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   count: { width: size.touch },
 });

@@ -45,5 +45,5 @@ export function SeasonCard({ record, groupName }: { record: TeamSeason; groupNam
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 });

@@ -41,5 +41,5 @@ export function WinsChart({ stats }: { stats: readonly LabelledStat[] }): ReactE
 
 const styles = StyleSheet.create({
   bar: { gap: space.xs },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });
