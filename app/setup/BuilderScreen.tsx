@@ -10,11 +10,11 @@ import { useFormik } from 'formik';
 import { type ReactElement, useState } from 'react';
 
 import { CustomGameFields } from '@/components/setup/CustomGameFields';
-import { formErrors } from '@/components/setup/formErrors';
+import { formErrors } from '@/utils/formErrors';
 import { MissingScreen } from '@/components/setup/MissingScreen';
 import { SetupFrame } from '@/components/setup/SetupFrame';
 import { useGameType, useTypeHomes } from '@/hooks/setup/useGameTypes';
-import { useLeaveGuard } from '@/hooks/setup/useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { attempt } from '@/hooks/store/attempt';
 import { useLibrary } from '@/hooks/store/useDevice';
 import { showToast } from '@/services/toast';

@@ -10,7 +10,7 @@ import { TeamsCard } from '@/components/setup/TeamsCard';
 import { AppText } from '@/components/ui/AppText';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useLastTable } from '@/hooks/setup/useLastTable';
-import { useLeaveGuard } from '@/hooks/setup/useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useLineup } from '@/hooks/setup/useLineup';
 import { useNights } from '@/hooks/setup/useNights';
 import { attempt } from '@/hooks/store/attempt';

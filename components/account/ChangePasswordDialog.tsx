@@ -8,7 +8,7 @@ import { showToast } from '@/services/toast';
 
 import { FormDialog } from './FormDialog';
 import { PasswordField } from './PasswordField';
-import { useSchemaForm } from './useSchemaForm';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 export function ChangePasswordDialog({ onClose }: { onClose: () => void }): ReactElement {
   const device = useDevice();

@@ -11,7 +11,7 @@ import { showToast } from '@/services/toast';
 
 import { FormDialog } from './FormDialog';
 import { PasswordField } from './PasswordField';
-import { useSchemaForm } from './useSchemaForm';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 const confirmationSchema = logInSchema.pick({ password: true });
 

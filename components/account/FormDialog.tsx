@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 
-import type { SchemaForm } from './useSchemaForm';
+import type { SchemaForm } from '@/hooks/useSchemaForm';
 
 interface Props {
   title: string;

@@ -6,7 +6,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useDevice, useSession } from '@/hooks/store/useDevice';
 
 import { FormDialog } from './FormDialog';
-import { useSchemaForm } from './useSchemaForm';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 export function ProfileDialog({ onClose }: { onClose: () => void }): ReactElement {
   const device = useDevice();

@@ -5,7 +5,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useDevice, useSession } from '@/hooks/store/useDevice';
 
 import { FormDialog } from './FormDialog';
-import { useSchemaForm } from './useSchemaForm';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 /** The device reads the address, and says what is wrong with it. */
 const typedAddressSchema = z.object({ address: z.string() });

@@ -10,7 +10,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useDevice, useSession } from '@/hooks/store/useDevice';
 
 import { PasswordField } from './PasswordField';
-import { useSchemaForm } from './useSchemaForm';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 const CHOICES = [
   { value: false, label: 'I have an account' },

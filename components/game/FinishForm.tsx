@@ -1,7 +1,7 @@
 import { type Column, displayColumns, type Game, isTied, placingsOf } from '@game-night/core';
 import type { ReactElement } from 'react';
 
-import { LeaveQuestion } from '@/components/setup/LeaveQuestion';
+import { LeaveQuestion } from '@/components/ui/LeaveQuestion';
 import { Notices } from '@/components/sync/Notices';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +13,7 @@ import { TextField } from '@/components/ui/TextField';
 import { TopBar } from '@/components/ui/TopBar';
 import { useFinishForm } from '@/hooks/game/useFinishForm';
 import { useGameTable } from '@/hooks/game/useGameTable';
-import { useLeaveGuard } from '@/hooks/setup/useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSession } from '@/hooks/store/useDevice';
 
 import { CardChecks } from './CardChecks';

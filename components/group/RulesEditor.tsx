@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { LeaveQuestion } from '@/components/setup/LeaveQuestion';
+import { LeaveQuestion } from '@/components/ui/LeaveQuestion';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +13,7 @@ import { TextField } from '@/components/ui/TextField';
 import { TopBar } from '@/components/ui/TopBar';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useRulesDraft } from '@/hooks/group/useRulesDraft';
-import { useLeaveGuard } from '@/hooks/setup/useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { attempt } from '@/hooks/store/attempt';
 import { useSession } from '@/hooks/store/useDevice';
 

@@ -4,9 +4,9 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import type { LeaveGuard } from '@/hooks/setup/useLeaveGuard';
+import type { LeaveGuard } from '@/hooks/useLeaveGuard';
 
-import { LeaveQuestion } from './LeaveQuestion';
+import { LeaveQuestion } from '@/components/ui/LeaveQuestion';
 
 interface Props {
   title: string;

@@ -17,12 +17,12 @@ import { ChipChooser } from '@/components/ui/ChipChooser';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
-import { useLeaveGuard } from '@/hooks/setup/useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSettings } from '@/hooks/setup/useSettings';
 import { usePreference } from '@/hooks/store/usePreference';
 import { useSummaries } from '@/hooks/store/useSummaries';
 
-import { formErrors } from './formErrors';
+import { formErrors } from '@/utils/formErrors';
 import { SettingsSection } from './SettingsSection';
 import { SetupFrame } from './SetupFrame';
 

@@ -15,7 +15,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Stepper } from '@/components/ui/Stepper';
 import { useLastTable } from '@/hooks/setup/useLastTable';
-import { useLeaveGuard } from '@/hooks/setup/useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useLineup } from '@/hooks/setup/useLineup';
 import { useSettings } from '@/hooks/setup/useSettings';
 import { attempt } from '@/hooks/store/attempt';

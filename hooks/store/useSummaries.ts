@@ -13,7 +13,7 @@ export function useSummaries(groupId?: string): GameSummary[] {
   );
 }
 
-export function useRosterOf(): RosterOf {
+function useRosterOf(): RosterOf {
   const library = useLibrary();
   const groups = useWatchedInFocus(library.groups);
   return useCallback((groupId) => groups.get(groupId ?? library.shelfId)?.group.roster, [groups, library]);

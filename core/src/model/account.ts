@@ -25,7 +25,7 @@ export const passwordSchema = z
   .max(LIMITS.passwordMaxLength, `A password holds at most ${LIMITS.passwordMaxLength} characters.`)
   .normalize('NFC');
 
-export const newPasswordSchema = passwordSchema.min(
+const newPasswordSchema = passwordSchema.min(
   LIMITS.passwordMinLength,
   `A password needs at least ${LIMITS.passwordMinLength} characters.`,
 );

@@ -17,10 +17,10 @@ export const gameInfoSchema = z.object({
 });
 export type GameInfo = z.infer<typeof gameInfoSchema>;
 
-export const gameStatusSchema = z.enum(['active', 'finished', 'reopened']);
+const gameStatusSchema = z.enum(['active', 'finished', 'reopened']);
 export type GameStatus = z.infer<typeof gameStatusSchema>;
 
-export const placingSchema = z.object({
+const placingSchema = z.object({
   columnId: idSchema,
   /** Empty for a column that was never named. */
   label: z.string(),
@@ -56,7 +56,7 @@ export const gameSummarySchema = z.object({
 export type GameSummary = z.infer<typeof gameSummarySchema>;
 
 /** A game as plain text, with a cell for each column in stored order. */
-export const boardRowSchema = z.object({ label: z.string(), cells: z.array(z.string()) });
+const boardRowSchema = z.object({ label: z.string(), cells: z.array(z.string()) });
 export type BoardRow = z.infer<typeof boardRowSchema>;
 
 /** All that the holder of a live code sees. */

@@ -3,7 +3,7 @@ import { profileSchema } from './account';
 import { colorSchema, dateSchema, idSchema, nameSchema } from './fields';
 import { playlistContentSchema } from './groupEntries';
 
-export const memberSchema = profileSchema.extend({ userId: idSchema, playerId: idSchema });
+const memberSchema = profileSchema.extend({ userId: idSchema, playerId: idSchema });
 export type Member = z.infer<typeof memberSchema>;
 
 /** What grants access to a group. The server keeps it in tables, outside the log. */
@@ -28,7 +28,7 @@ export const playerSchema = z.object({
 });
 export type Player = z.infer<typeof playerSchema>;
 
-export const playlistSchema = playlistContentSchema.extend({ id: idSchema, groupId: idSchema });
+const playlistSchema = playlistContentSchema.extend({ id: idSchema, groupId: idSchema });
 export type Playlist = z.infer<typeof playlistSchema>;
 
 export const publishedGroupSchema = groupInfoSchema.extend({

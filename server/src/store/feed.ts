@@ -7,7 +7,7 @@ import { newId } from './tokens';
 const PAGE = 500;
 const LARGEST_PAGE = 2_000;
 
-export function parseSummary(body: string): GameSummary {
+function parseSummary(body: string): GameSummary {
   return JSON.parse(body) as GameSummary;
 }
 

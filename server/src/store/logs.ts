@@ -27,11 +27,11 @@ export async function lockLog({ db, locksRows }: Writer, id: string): Promise<vo
   if (locksRows) await db.selectFrom('logs').select('id').where('id', '=', id).forUpdate().execute();
 }
 
-export function findLog({ db }: Reader, id: string): Promise<LogRow | undefined> {
+function findLog({ db }: Reader, id: string): Promise<LogRow | undefined> {
   return db.selectFrom('logs').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export function deletedRefusal(kind: LogKind): Refusal {
+function deletedRefusal(kind: LogKind): Refusal {
   return new Refusal('deleted', `That ${kind} was deleted.`);
 }
 

@@ -3,7 +3,7 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import type * as z from 'zod';
 
-import { formErrors } from '@/components/setup/formErrors';
+import { formErrors } from '@/utils/formErrors';
 
 interface Options<Field extends string> {
   schema: z.ZodType;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import type { LeaveGuard } from '@/hooks/setup/useLeaveGuard';
+import type { LeaveGuard } from '@/hooks/useLeaveGuard';
 
 export function LeaveQuestion({ guard }: { guard: LeaveGuard }): ReactElement {
   return (
