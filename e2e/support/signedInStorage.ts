@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { User } from '../../core/src/model/account';
 import {
   accountPrefix,
   DEVICE_PREFIX,
@@ -7,14 +8,17 @@ import {
   RECORD_KEY,
   STORAGE_FORMAT,
 } from '../../core/src/sync/deviceRecord';
-import type { Account } from './server';
 
 /** What a browser has stored after signing in, in the form of Playwright's `storageState`. */
-export function signedInStorage(origin: string, { user, token }: Account) {
+export function signedInStorage(
+  origin: string,
+  { user, token }: { user: User; token: string },
+  deviceId: string = randomUUID(),
+) {
   const account = { user, server: origin };
   const record: DeviceRecord = {
     format: STORAGE_FORMAT,
-    deviceId: randomUUID(),
+    deviceId,
     server: null,
     guest: { displayName: 'Me', color: user.color },
     account,
