@@ -8,6 +8,7 @@ import type { GameLog } from './gameLog';
 import type { GroupLog } from './groupLog';
 import type { Library } from './library';
 import type { Log } from './log';
+import { LOST_CURSOR } from './summaryIndex';
 
 /** Adds what a log lacks as this user's unsent work, so repeating it after a crash adds nothing twice. */
 async function copyInto<Entry extends Stamped, Info>(
@@ -73,6 +74,8 @@ export async function releaseGame(library: Library, log: GameLog, keepsOwnWork: 
 export async function releaseGroup(library: Library, group: GroupLog): Promise<number> {
   const { games } = library;
   const leaving = [...games.opened.values()].filter((log) => log.state.info?.groupId === group.id);
+  // If this is cut short and the membership comes back, the games that were dropped must be read again.
+  games.index.cursors.set(group.id, LOST_CURSOR);
   let kept = 0;
   for (const id of new Set([...games.idsIn(group.id), ...leaving.map((log) => log.id)])) {
     if (!games.isHeld(id) && !games.opened.has(id)) continue;

@@ -19,7 +19,7 @@ export type FeedCursor = z.infer<typeof cursorSchema>;
 const BUCKETS = 32;
 const CURSORS_KEY = 'cursors';
 /** Matches nothing on the server, so the group's changes are read again from the start. */
-const LOST_CURSOR: FeedCursor = { after: 1, afterId: 'lost' };
+export const LOST_CURSOR: FeedCursor = { after: 1, afterId: 'lost' };
 const cursorsSchema = z.array(z.tuple([z.string(), cursorSchema]));
 // A glance only: the full schema on thousands of rows would slow every start.
 const bucketSchema = z.array(z.custom<IndexRow>((row) => Array.isArray((row as IndexRow).summary.placings)));
