@@ -59,7 +59,9 @@ async function send(context: SyncContext, log: GameLog): Promise<void> {
 async function answerRefusal(context: SyncContext, log: GameLog, refusal: Refusal): Promise<void> {
   const { library, lanes } = context;
   const { info, uploaded } = log.state;
-  if (refusal.code === 'not_found' && uploaded && info?.createdBy === library.user.id) {
+  // With no log here there is only a summary, which its group's changes keep or remove.
+  if (!info) return log.park(refusal.message);
+  if (refusal.code === 'not_found' && uploaded && info.createdBy === library.user.id) {
     // The server was restored from before the game began.
     void log.record([{ reset: true }, { state: { uploaded: false } }]);
     return lanes.kick(log.id);
@@ -67,7 +69,7 @@ async function answerRefusal(context: SyncContext, log: GameLog, refusal: Refusa
   const isOutOfReach = refusal.code === 'forbidden' || refusal.code === 'deleted';
   const holdsUnsent = log.unsent.size > 0 || log.refused.size > 0;
   if (!isOutOfReach || (refusal.code === 'deleted' && holdsUnsent)) {
-    if (info) void log.doubt();
+    void log.doubt();
     return log.park(refusal.message);
   }
   if (await releaseGame(library, log, refusal.code === 'forbidden')) {
