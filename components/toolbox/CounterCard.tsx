@@ -2,7 +2,7 @@ import { formatNumber, LIMITS } from '@game-night/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MAX_FONT_SCALE } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -38,6 +38,7 @@ export function CounterCard({
       <Row>
         <Icon name="pencil" size={size.iconInline} color={colors.textMuted} />
         <TextInput
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           aria-label={`Name of ${standIn}`}
           placeholder={standIn}
           placeholderTextColor={colors.textMuted}

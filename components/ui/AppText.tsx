@@ -12,7 +12,7 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 export function AppText({ variant = 'body', color, muted, center, style, ...rest }: Props): ReactElement {
   const ink = color ?? (muted ? colors.textMuted : colors.text);

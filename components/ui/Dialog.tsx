@@ -72,7 +72,10 @@ export function Dialog({
             </AppText>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, !!actions && styles.aboveActions]}
+          >
             {children}
           </ScrollView>
           {!!actions && (
@@ -116,5 +119,6 @@ const styles = StyleSheet.create({
   top: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.xs },
   title: { flex: 1, paddingVertical: space.sm },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
-  actions: { padding: space.lg, paddingTop: 0 },
+  aboveActions: { paddingBottom: space.sm },
+  actions: { padding: space.lg, paddingTop: space.sm },
 });

@@ -24,7 +24,7 @@ export function QrCard({ link, label, message }: Props): ReactElement {
       <View accessible role="img" aria-label={label} style={styles.code}>
         <QRCode value={link} size={size.qr} color={colors.night} backgroundColor={colors.white} />
       </View>
-      <AppText selectable variant="caption" center style={styles.link}>
+      <AppText selectable variant="caption" center numberOfLines={2} style={styles.link}>
         {link}
       </AppText>
       <Row wrap>

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, fontSize, radius, size, space } from '@/constants/theme';
 
+import { MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -17,6 +18,7 @@ export function SearchField({ label, value, onChangeText }: Props): ReactElement
   return (
     <View style={styles.field}>
       <TextInput
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -10,7 +10,7 @@ import {
 
 import { colors, fontSize, radius, size, space } from '@/constants/theme';
 
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 
 interface Props extends TextInputProps {
   label: string;
@@ -29,6 +29,7 @@ export function TextField({ label, hint, error, containerStyle, style, ...rest }
         {label}
       </AppText>
       <TextInput
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         aria-label={label}
         aria-invalid={!!error}
         keyboardAppearance="dark"

@@ -27,7 +27,7 @@ export function TopBar({ title, actions, onBack }: Props): ReactElement {
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[styles.side, styles.actions]}>{actions || <View style={styles.balance} />}</View>
     </View>
   );
 }
@@ -36,5 +36,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', padding: space.xs },
   side: { flexGrow: 1, minWidth: size.touch, flexDirection: 'row' },
   actions: { justifyContent: 'flex-end' },
+  // As wide as the Back button, so that the title is centred.
+  balance: { width: size.touch },
   title: { flexShrink: 1 },
 });

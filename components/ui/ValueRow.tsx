@@ -43,5 +43,5 @@ export function ValueRow({ label, value, icon, onPress, destructive }: Props): R
 const styles = StyleSheet.create({
   row: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
   label: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 1, maxWidth: '65%', textAlign: 'right' },
+  value: { flexShrink: 1, maxWidth: '75%', textAlign: 'right' },
 });
