@@ -43,14 +43,14 @@ export function GroupDetail({ view, isBesideList }: Props): ReactElement {
   const navigation = useNavigation();
   const startGame = useStartGame();
   const layout = useGroupLayout();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const results = useResults(groupId);
   const [tab, setTab] = useState<TabKey>('roster');
   const [dialog, setDialog] = useState<'add' | 'invite' | 'play'>();
   const close = (): void => setDialog(undefined);
   const isSideways = layout === 'sideways';
   const isCramped = isSideways || layout === 'short';
-  const hasRoomForInvite = tab !== 'roster' || (!isSideways && width >= WIDTH_FOR_THREE_ACTIONS);
+  const hasRoomForInvite = tab !== 'roster' || (!isSideways && width / fontScale >= WIDTH_FOR_THREE_ACTIONS);
 
   function renderTab(key: TabKey): ReactElement {
     if (key === 'roster') return <RosterTab group={group} results={results} />;

@@ -25,6 +25,7 @@ export function MemberRow({ group, member }: Props): ReactElement {
   const { userId, displayName: name } = member;
   const player = group.roster.playerOfUser(userId);
   const playerName = player?.name ?? name;
+  const role = userId === group.ownerId ? 'Owner' : 'Member';
   const isSelf = userId === user.id;
   const isManaged = group.ownerId === user.id && !isSelf;
 
@@ -54,7 +55,7 @@ export function MemberRow({ group, member }: Props): ReactElement {
       <ListCard
         leading={<Avatar name={name} color={player?.color ?? member.color} />}
         title={isSelf ? `${name} (you)` : name}
-        subtitle={`${userId === group.ownerId ? 'Owner' : 'Member'} · plays as ${playerName}`}
+        subtitle={playerName === name ? role : `${role} · plays as ${playerName}`}
         action={
           mode !== 'guest' &&
           (isManaged || isSelf) && (

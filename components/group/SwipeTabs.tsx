@@ -17,6 +17,8 @@ interface Props<Key extends string> {
 
 /** Below this width the labels are smaller, so that four fit. */
 const NARROW = 360;
+/** What four small labels need. They follow the system's text size only as far as they still fit. */
+const SMALLEST = 320;
 
 /** Underlined tabs over pages that swipe. A page is first drawn when it is first shown. */
 export function SwipeTabs<Key extends string>({
@@ -25,10 +27,12 @@ export function SwipeTabs<Key extends string>({
   onChange,
   renderTab,
 }: Props<Key>): ReactElement {
-  const [isNarrow, setIsNarrow] = useState(false);
+  const [width, setWidth] = useState(NARROW);
   const [isSwiping, setIsSwiping] = useState(false);
+  const isNarrow = width < NARROW;
+  const mostScale = Math.max(width / (isNarrow ? SMALLEST : NARROW), 1);
   const bar = (
-    <View onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < NARROW)}>
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <View role="tablist" style={styles.bar}>
           {tabs.map(({ key, title }) => (
@@ -40,7 +44,11 @@ export function SwipeTabs<Key extends string>({
               style={styles.tab}
             >
               <View style={[styles.label, key === current && styles.chosen]}>
-                <AppText variant={isNarrow ? 'small' : 'body'} style={key === current && styles.bold}>
+                <AppText
+                  variant={isNarrow ? 'small' : 'body'}
+                  maxFontSizeMultiplier={mostScale}
+                  style={key === current && styles.bold}
+                >
                   {title}
                 </AppText>
               </View>

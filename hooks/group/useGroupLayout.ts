@@ -6,8 +6,8 @@ const SIDEWAYS_HEIGHT = 500;
 
 /** `tablet` puts the list beside a group, `short` has a one-line header, and `sideways` has it beside the tabs. */
 export function useGroupLayout(): 'phone' | 'short' | 'sideways' | 'tablet' {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   if (height < SIDEWAYS_HEIGHT && width > height) return 'sideways';
   if (width >= TABLET_WIDTH) return 'tablet';
-  return height < SHORT_HEIGHT ? 'short' : 'phone';
+  return height / fontScale < SHORT_HEIGHT ? 'short' : 'phone';
 }
