@@ -41,8 +41,9 @@ export function GameChips({
           onPress={canScore ? flip : undefined}
         />
       )}
-      <GameRulesButton game={game} />
+      {/* Before the rules, so that a narrow screen never hides "Offline". */}
       <SyncChip waiting={waiting} />
+      <GameRulesButton game={game} />
     </ScrollView>
   );
 }

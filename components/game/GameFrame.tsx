@@ -32,7 +32,7 @@ interface Props {
 
 /** However many messages there are, the board keeps most of the screen. */
 const MESSAGES_SHARE = 0.3;
-/** In a lower window the board needs the title's room: a sideways phone, or a small one with the keypad. */
+/** In a lower window the board needs the title's room: a sideways phone, or a small one that keeps score. */
 const ROOM_FOR_TITLE = 640;
 
 /** All that surrounds a board, and is the same for every game. */
@@ -52,7 +52,7 @@ export function GameFrame({ game, sync }: Props): ReactElement {
   const isFullscreen = isLandscape && height < ROOM_FOR_TITLE && fullscreenInLandscape === true;
   // The scorecard's keypad runs to the edges of the screen.
   const isBare = isScorecard(game);
-  const isCramped = isBare && table.canScore && !isLandscape && height < ROOM_FOR_TITLE;
+  const isCramped = table.canScore && !isLandscape && height < ROOM_FOR_TITLE;
   const edited = game.columns.find(({ id }) => id === editedId);
 
   function guarded(action: keyof BoardGuard, proceed: () => void): void {

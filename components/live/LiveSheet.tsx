@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, radius, size, space } from '@/constants/theme';
 import { linesOf } from '@/utils/liveView';
 
 interface Props {
@@ -14,10 +14,17 @@ interface Props {
 const ROW_HEIGHT = 36;
 const COLUMN_WIDTH = 64;
 const LABEL_WIDTH = 120;
+/** A long name is cut, so that it does not push other players' scores out of view. */
+const NAME_WIDTH = 56;
+const PLAYERS_IN_VIEW = 4;
 
 /** The board's rows as a table. It is laid out by column, so that the labels stay while the scores scroll. */
 export function LiveSheet({ board, myColumnId }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const nameWidth = Math.max(
+    NAME_WIDTH * fontScale,
+    Math.min(width, size.contentWidth) / PLAYERS_IN_VIEW - size.touch,
+  );
   const cell = [styles.cell, { height: ROW_HEIGHT * Math.max(fontScale, 1) }];
   const labels = ['', ...board.rows.map(({ label }) => label), 'Total'];
 
@@ -42,7 +49,7 @@ export function LiveSheet({ board, myColumnId }: Props): ReactElement {
                   variant="label"
                   color={isMine ? column.color : undefined}
                   numberOfLines={1}
-                  style={styles.name}
+                  style={{ maxWidth: nameWidth }}
                 >
                   {column.label}
                 </AppText>
@@ -101,6 +108,5 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
   },
   end: { backgroundColor: colors.cardStrong },
-  name: { maxWidth: LABEL_WIDTH },
   dealer: { paddingHorizontal: space.xs, borderRadius: radius.pill, backgroundColor: colors.white },
 });

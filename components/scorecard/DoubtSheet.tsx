@@ -61,14 +61,17 @@ export function DoubtSheet({ doubts, play, onEdit, onDone, onClose, isFinishing 
       <AppText variant="small" muted>
         These look unusual. They count as they stand.
       </AppText>
-      <Row wrap>
-        {doubts.length > 1 && (
-          <Button compact grow variant="action" label="Confirm all" onPress={() => confirm(doubts)} />
-        )}
-        {isFinishing && <Button compact grow label="Finish anyway" onPress={onDone} />}
-        <Button compact grow label="Stop flagging in this game" onPress={stopFlagging} />
-      </Row>
+      {doubts.length > 1 && (
+        <Button compact variant="action" label="Confirm all" onPress={() => confirm(doubts)} />
+      )}
     </View>
+  );
+
+  const footer = (
+    <Row wrap style={styles.footer}>
+      {isFinishing && <Button compact grow label="Finish anyway" onPress={onDone} />}
+      <Button compact grow label="Stop flagging in this game" onPress={stopFlagging} />
+    </Row>
   );
 
   function cardOf(doubt: Doubt): ReactElement {
@@ -137,6 +140,7 @@ export function DoubtSheet({ doubts, play, onEdit, onDone, onClose, isFinishing 
             keyExtractor={({ columnId, round }: Doubt) => `${round}/${columnId}`}
             renderItem={({ item }: { item: Doubt }) => cardOf(item)}
             ListHeaderComponent={header}
+            ListFooterComponent={footer}
             contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + space.lg }]}
           />
         </BottomSheet>
@@ -154,6 +158,7 @@ const styles = StyleSheet.create({
   },
   list: { paddingHorizontal: space.lg, paddingTop: space.sm },
   header: { gap: space.sm },
+  footer: { marginTop: space.md },
   words: { flex: 1 },
   card: { marginTop: space.sm, backgroundColor: colors.tint },
 });

@@ -12,6 +12,9 @@ interface Props {
   rows: readonly { key: string; name: string; counts: readonly number[] }[];
 }
 
+/** Larger text would break inside a count's narrow column. */
+const MOST_SCALE = 1.2;
+
 /** Phones have no table roles, so each row is read out whole, with its headings. */
 export function CountTable({ headings: [nameHeading, ...headings], rows }: Props): ReactElement {
   return (
@@ -21,7 +24,14 @@ export function CountTable({ headings: [nameHeading, ...headings], rows }: Props
           {nameHeading}
         </AppText>
         {headings.map((heading) => (
-          <AppText key={heading} variant="caption" muted center style={styles.count}>
+          <AppText
+            key={heading}
+            variant="caption"
+            muted
+            center
+            maxFontSizeMultiplier={MOST_SCALE}
+            style={styles.count}
+          >
             {heading}
           </AppText>
         ))}
@@ -39,7 +49,13 @@ export function CountTable({ headings: [nameHeading, ...headings], rows }: Props
             {name}
           </AppText>
           {counts.map((count, index) => (
-            <AppText key={index} variant={count < 1000 ? 'score' : 'caption'} center style={styles.count}>
+            <AppText
+              key={index}
+              variant={count < 1000 ? 'score' : 'caption'}
+              center
+              maxFontSizeMultiplier={MOST_SCALE}
+              style={styles.count}
+            >
               {formatNumber(count)}
             </AppText>
           ))}

@@ -28,14 +28,16 @@ interface Props {
 }
 
 export const LABEL_WIDTH = 156;
+/** Any larger, and "Yahtzees" would break in the middle. */
+const LABEL_SCALE = 1.2;
 
 export function YahtzeeGrid({ columns, detail: { sheets, rollerId }, offers, onPress }: Props): ReactElement {
   const labelled = (label: string, guide: string): ReactElement => (
     <View style={[sheetStyles.label, styles.labels]}>
-      <AppText variant="label" style={styles.name}>
+      <AppText variant="label" maxFontSizeMultiplier={LABEL_SCALE} style={styles.name}>
         {label}
       </AppText>
-      <AppText variant="caption" muted style={styles.guide}>
+      <AppText variant="caption" muted maxFontSizeMultiplier={LABEL_SCALE} style={styles.guide}>
         {guide}
       </AppText>
     </View>

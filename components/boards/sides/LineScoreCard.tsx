@@ -52,6 +52,6 @@ export function LineScoreCard({ game, columns }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', paddingVertical: space.sm },
-  names: { maxWidth: '30%' },
+  names: { maxWidth: '40%' },
   periods: { gap: space.md },
 });

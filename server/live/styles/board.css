@@ -146,6 +146,7 @@ thead th {
 
 thead div {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: center;
 }
