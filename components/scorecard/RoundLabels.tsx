@@ -2,8 +2,7 @@ import { type GameType, roundLabel } from '@game-night/core';
 import { memo, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { colors } from '@/constants/theme';
+import { RoundLabel } from './RoundLabel';
 
 interface Props {
   type: GameType;
@@ -26,13 +25,8 @@ export const RoundLabels = memo(function RoundLabels(props: Props): ReactElement
       <Animated.View style={{ transform: [{ translateY: Animated.multiply(scrollY, -1) }] }}>
         {rows.map((row) => {
           const round = row + 1 - rowsAbove;
-          return (
-            <View key={row} style={[styles.label, { top: row * rowHeight, height: rowHeight }]}>
-              <AppText variant="caption" muted center numberOfLines={2} maxFontSizeMultiplier={1.4}>
-                {round === 0 ? 'Start' : round <= lastRound && roundLabel(type, round)}
-              </AppText>
-            </View>
-          );
+          const text = round === 0 ? 'Start' : round <= lastRound ? roundLabel(type, round) : '';
+          return <RoundLabel key={row} text={text} top={row * rowHeight} height={rowHeight} />;
         })}
       </Animated.View>
     </View>
@@ -41,12 +35,4 @@ export const RoundLabels = memo(function RoundLabels(props: Props): ReactElement
 
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden' },
-  label: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    justifyContent: 'center',
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
 });

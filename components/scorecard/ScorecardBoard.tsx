@@ -71,11 +71,12 @@ export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement
     [controls],
   );
 
-  function addColumn(): void {
+  const addColumn = useCallback(() => {
     if (!controls.save()) return;
     if (startingOffers(controls.readGame())) setIsAdding(true);
     else play({ kind: 'column', columnId: newColumnId(library) });
-  }
+  }, [controls, play, library]);
+  const hideKeypad = useCallback(() => controls.save() && setIsHidden(true), [controls]);
 
   const selected = columns.find(({ id }) => id === cursor?.columnId);
   const target = cursor &&
@@ -121,7 +122,7 @@ export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement
             <KeypadDisplay
               controls={controls}
               target={target}
-              onHide={isSideBySide ? undefined : () => controls.save() && setIsHidden(true)}
+              onHide={isSideBySide ? undefined : hideKeypad}
             />
             <Keypad controls={controls} keyHeight={keyHeight} disabled={!cursor} />
           </View>

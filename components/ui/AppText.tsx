@@ -15,11 +15,11 @@ interface Props extends TextProps {
 export const MAX_FONT_SCALE = 2;
 
 export function AppText({ variant = 'body', color, muted, center, style, ...rest }: Props): ReactElement {
-  const ink = color ?? (muted ? colors.textMuted : colors.text);
+  const ink = color === undefined ? (muted ? styles.muted : styles.plain) : { color };
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[variants[variant], { color: ink }, center && styles.center, style]}
+      style={[variants[variant], ink, center && styles.center, style]}
       {...rest}
     />
   );
@@ -40,5 +40,7 @@ const variants = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  plain: { color: colors.text },
+  muted: { color: colors.textMuted },
   center: { textAlign: 'center' },
 });

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { colors, size as sizes } from '@/constants/theme';
 
@@ -12,6 +12,10 @@ interface Props {
 }
 
 /** Always decorative: the control or text beside it carries the name. */
-export function Icon({ name, size = sizes.icon, color = colors.text }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = sizes.icon,
+  color = colors.text,
+}: Props): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={color} />;
-}
+});

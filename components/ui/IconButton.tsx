@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, size } from '@/constants/theme';
@@ -18,7 +18,8 @@ interface Props extends Omit<TouchableProps, 'children'> {
 const DISC_SIZE = 36;
 const DISC_ICON_SIZE = 20;
 
-export function IconButton({ icon, label, disc, color, style, ...rest }: Props): ReactElement {
+export const IconButton = memo(function IconButton(props: Props): ReactElement {
+  const { icon, label, disc, color, style, ...rest } = props;
   return (
     <Touchable aria-label={label} style={[styles.target, style]} {...rest}>
       <View style={disc && styles.disc}>
@@ -26,7 +27,7 @@ export function IconButton({ icon, label, disc, color, style, ...rest }: Props):
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },

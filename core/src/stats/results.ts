@@ -61,11 +61,22 @@ export function resultOf(summary: GameSummary, roster: Roster | undefined): Game
   return { summary, lines: byPlace(lines) };
 }
 
+/** Summaries and rosters never change, and several screens ask for the same long history. */
+const resolved = new WeakMap<GameSummary, { roster: Roster | undefined; result: GameResult }>();
+
+function resolveOnce(summary: GameSummary, roster: Roster | undefined): GameResult {
+  const known = resolved.get(summary);
+  if (known && known.roster === roster) return known.result;
+  const result = resultOf(summary, roster);
+  resolved.set(summary, { roster, result });
+  return result;
+}
+
 /** Only a finished game has a Result. */
 export function finishedResults(summaries: readonly GameSummary[], rosterOf: RosterOf): GameResult[] {
   return summaries
     .filter((summary) => summary.status === 'finished')
-    .map((summary) => resultOf(summary, rosterOf(summary.groupId)));
+    .map((summary) => resolveOnce(summary, rosterOf(summary.groupId)));
 }
 
 /** A user's own games: those on their shelf, and the group games that they played in. */
