@@ -26,7 +26,10 @@ export function gridMetrics(
   const scale = Math.min(Math.max(fontScale, 1), MAX_SCALE);
   const gutter = Math.round((type.wildsByRound ? LABELLED_GUTTER : size.disc) * Math.sqrt(scale));
   const longest = Math.max(...columns.map(({ total }) => String(total).length), 1);
-  const needed = Math.max(MIN_COLUMN, longest * GLYPH_WIDTH * fontSize.body + space.md) * scale;
+  const needed = Math.max(
+    MIN_COLUMN * Math.sqrt(scale),
+    (longest * GLYPH_WIDTH * fontSize.body + space.md) * scale,
+  );
   return {
     gutter,
     columnWidth: Math.floor(Math.max(needed, (width - gutter) / Math.max(columns.length, 1))),

@@ -8,7 +8,9 @@ import type { Person, SavedEntry, World } from './world';
 const asJson = (value: unknown): unknown => JSON.parse(JSON.stringify(value ?? null));
 
 function logsOf(library: Library) {
-  return [...library.groupLogs.values(), ...library.games.opened.values()];
+  // A game that was asked for and refused leaves an empty log, with nothing to send or to excuse.
+  const logs = [...library.groupLogs.values(), ...library.games.opened.values()];
+  return logs.filter(({ state }) => state.info || state.deleted);
 }
 
 /** A log may stay parked only where the server no longer has anywhere to put it. */
