@@ -1,5 +1,5 @@
 import { BULL } from '@game-night/core';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { KeyRow } from '../parts/KeyRow';
 import { PadKey } from '../parts/PadKey';
@@ -15,7 +15,7 @@ interface Props {
   play: Play;
 }
 
-export function DartPad({ rows, takesTotals, play }: Props): ReactElement {
+export const DartPad = memo(function DartPad({ rows, takesTotals, play }: Props): ReactElement {
   const [mode, setMode] = useState<number | 'total'>(1);
   const multiplier = mode === 'total' ? undefined : mode;
 
@@ -60,4 +60,4 @@ export function DartPad({ rows, takesTotals, play }: Props): ReactElement {
       {mode === 'total' ? <TurnTotalPad play={play} /> : segmentRows}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { BankDetail } from '@game-night/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { KeyRow } from '../parts/KeyRow';
 import { PadKey } from '../parts/PadKey';
@@ -11,7 +11,7 @@ interface Props {
 }
 
 /** Keys keep their places in both phases, so a tap as the phase changes still enters the roll it meant. */
-export function BankPad({ phase, play }: Props): ReactElement {
+export const BankPad = memo(function BankPad({ phase, play }: Props): ReactElement {
   const isSafe = phase === 'safe';
   const keyFor = (total: number): ReactElement => {
     const key = { label: String(total), onPress: () => play({ kind: 'roll', total }) };
@@ -38,4 +38,4 @@ export function BankPad({ phase, play }: Props): ReactElement {
       </KeyRow>
     </>
   );
-}
+});

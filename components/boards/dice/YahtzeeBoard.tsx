@@ -13,7 +13,8 @@ import { useColumnPage } from '../parts/useColumnPage';
 import type { BoardProps } from '../types';
 import { BoxDialog } from './BoxDialog';
 import { DicePad } from './DicePad';
-import { LABEL_WIDTH, YahtzeeGrid } from './YahtzeeGrid';
+import { YahtzeeGrid } from './YahtzeeGrid';
+import { LABEL_WIDTH } from './YahtzeeLabel';
 
 export function YahtzeeBoard(props: BoardProps<YahtzeeDetail>): ReactElement {
   const { game, columns, myColumnId, canScore, play, onColumnPress, actions } = props;

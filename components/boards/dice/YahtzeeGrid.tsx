@@ -17,6 +17,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, size, space } from '@/constants/theme';
 
 import { sheetStyles } from '../parts/sheetStyles';
+import { YahtzeeLabel } from './YahtzeeLabel';
 
 interface Props {
   columns: readonly Column[];
@@ -27,22 +28,7 @@ interface Props {
   onPress?: (column: Column, box: YahtzeeBox) => void;
 }
 
-export const LABEL_WIDTH = 156;
-/** Any larger, and "Yahtzees" would break in the middle. */
-const LABEL_SCALE = 1.2;
-
 export function YahtzeeGrid({ columns, detail: { sheets, rollerId }, offers, onPress }: Props): ReactElement {
-  const labelled = (label: string, guide: string): ReactElement => (
-    <View style={[sheetStyles.label, styles.labels]}>
-      <AppText variant="label" maxFontSizeMultiplier={LABEL_SCALE} style={styles.name}>
-        {label}
-      </AppText>
-      <AppText variant="caption" muted maxFontSizeMultiplier={LABEL_SCALE} style={styles.guide}>
-        {guide}
-      </AppText>
-    </View>
-  );
-
   function boxCell(column: Column, box: YahtzeeBox): ReactElement {
     const isUp = column.id === rollerId;
     const value = sheets.get(column.id)?.scores.get(box);
@@ -73,7 +59,7 @@ export function YahtzeeGrid({ columns, detail: { sheets, rollerId }, offers, onP
 
   const boxRow = (box: YahtzeeBox): ReactElement => (
     <View key={box} style={sheetStyles.row}>
-      {labelled(YAHTZEE_BOX_RULES[box].label, YAHTZEE_BOX_RULES[box].guide)}
+      <YahtzeeLabel label={YAHTZEE_BOX_RULES[box].label} guide={YAHTZEE_BOX_RULES[box].guide} />
       {columns.map((column) => boxCell(column, box))}
     </View>
   );
@@ -84,7 +70,7 @@ export function YahtzeeGrid({ columns, detail: { sheets, rollerId }, offers, onP
     sum: 'upperSum' | 'upperBonus' | 'extraBonus',
   ): ReactElement => (
     <View style={[sheetStyles.row, styles.sums]}>
-      {labelled(label, guide)}
+      <YahtzeeLabel label={label} guide={guide} />
       {columns.map(({ id, name }) => {
         const value = sheets.get(id)?.[sum] ?? 0;
         return (
@@ -115,12 +101,7 @@ export function YahtzeeGrid({ columns, detail: { sheets, rollerId }, offers, onP
   );
 }
 
-const GUIDE_WIDTH = 66;
-
 const styles = StyleSheet.create({
-  labels: { width: LABEL_WIDTH, paddingVertical: space.xs },
-  name: { flex: 1 },
-  guide: { width: GUIDE_WIDTH },
   box: { minHeight: size.touch },
   sums: { backgroundColor: colors.card },
   offer: {

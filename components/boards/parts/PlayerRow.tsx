@@ -1,12 +1,11 @@
 import { type Column, formatNumber } from '@game-night/core';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Avatar } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Row';
-import { Touchable } from '@/components/ui/Touchable';
-import { colors, radius, size, space } from '@/constants/theme';
+import { colors, radius, space } from '@/constants/theme';
+
+import { PlayerScore } from './PlayerScore';
 
 interface Props {
   column: Column;
@@ -22,24 +21,15 @@ export function PlayerRow({ column, isMine, isUp, onPress, action }: Props): Rea
   const total = formatNumber(column.total);
   return (
     <Row style={[styles.row, isUp && { borderColor: column.color }]}>
-      <Touchable
-        aria-label={[column.name, total, note].filter(Boolean).join(', ')}
-        onPress={() => onPress(column.id)}
-        style={styles.player}
-      >
-        <Avatar name={column.name} color={column.color} size={space.xl} />
-        <View style={styles.words}>
-          <AppText variant="strong" color={isMine ? column.color : undefined} numberOfLines={1}>
-            {column.name}
-          </AppText>
-          {!!note && (
-            <AppText variant="caption" muted numberOfLines={1}>
-              {note}
-            </AppText>
-          )}
-        </View>
-        <AppText variant="total">{total}</AppText>
-      </Touchable>
+      <PlayerScore
+        id={column.id}
+        name={column.name}
+        color={column.color}
+        total={total}
+        note={note}
+        isMine={isMine}
+        onPress={onPress}
+      />
       {action}
     </Row>
   );
@@ -54,6 +44,4 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     backgroundColor: colors.card,
   },
-  player: { flex: 1, minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1 },
 });
