@@ -26,12 +26,16 @@ const SIGNS = new Map<ScoreKey, { label: string; icon: IconName }>([
   ['+', { label: 'Plus', icon: 'add' }],
 ]);
 
+/** A browser waits 50 ms to see whether a touch is a scroll, and so may still be dimming a key as it lifts. */
+const AT_ONCE: object = { delayPressIn: 0 };
+
 export const Keypad = memo(function Keypad({ controls, keyHeight, disabled }: Props): ReactElement {
   function keyFor(key: ScoreKey): ReactElement {
     const sign = SIGNS.get(key);
     return (
       <Touchable
         key={key}
+        {...AT_ONCE}
         aria-label={sign?.label}
         disabled={disabled}
         onPress={() => controls.press(key)}
@@ -58,7 +62,7 @@ export const Keypad = memo(function Keypad({ controls, keyHeight, disabled }: Pr
       ))}
       <View style={row}>
         {keyFor('0')}
-        <Touchable disabled={disabled} onPress={controls.next} style={[styles.key, styles.next]}>
+        <Touchable {...AT_ONCE} disabled={disabled} onPress={controls.next} style={[styles.key, styles.next]}>
           <AppText variant="strong" maxFontSizeMultiplier={1.6}>
             Next
           </AppText>
