@@ -9,7 +9,7 @@ test('the app starts, and a tab opens its screen', async () => {
   render(<App />);
   fireEvent.press(await screen.findByRole('tab', { name: 'Toolbox' }));
 
-  expect(await screen.findByRole('heading', { name: 'Toolbox' })).toBeVisible();
+  expect(await screen.findByRole('heading', { name: 'Toolbox' })).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Toolbox' })).toBeSelected();
 });
 

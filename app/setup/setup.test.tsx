@@ -2,7 +2,6 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../App';
 
-// Android fades a new screen in on the native side, so here its opacity stays at zero.
 const button = (name: string) => screen.findByRole('button', { name });
 const press = async (name: string) => fireEvent.press(await button(name));
 const type = async (label: string, text: string) =>

@@ -37,11 +37,11 @@ test('Stats start empty, and chart a game once it is finished', async () => {
       <StatsScreen />
     </>,
   );
-  expect(await screen.findByText('No stats yet')).toBeVisible();
+  expect(await screen.findByText('No stats yet')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('button', { name: 'Play' }));
 
-  expect(await screen.findByLabelText('Ben: 1 win in 1 game')).toBeVisible();
-  expect(screen.getByText('Me averages 10 over 1 game.')).toBeVisible();
+  expect(await screen.findByLabelText('Ben: 1 win in 1 game')).toBeOnTheScreen();
+  expect(screen.getByText('Me averages 10 over 1 game.')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('radio', { name: 'Ben · 11' }));
-  expect(screen.getByText('Ben averages 11 over 1 game.')).toBeVisible();
+  expect(screen.getByText('Ben averages 11 over 1 game.')).toBeOnTheScreen();
 });

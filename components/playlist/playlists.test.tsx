@@ -27,8 +27,8 @@ test('a guest builds a playlist and starts a night of it', async () => {
   await type('Add names', 'ana, Ben');
   await press('Start the night');
 
-  expect(await screen.findByText(/Wizard needs at least 3 players/)).toBeVisible();
+  expect(await screen.findByText(/Wizard needs at least 3 players/)).toBeOnTheScreen();
   await press('Skip Wizard');
-  expect(await screen.findByRole('button', { name: 'Start Uno' })).toBeVisible();
-  expect(screen.getByText('Ana and Ben')).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Start Uno' })).toBeOnTheScreen();
+  expect(screen.getByText('Ana and Ben')).toBeOnTheScreen();
 });
