@@ -23,7 +23,7 @@ test('a new user scores a whole game, partly offline, and others watch it to the
   await button(keeper, 'Sign in to share live').click();
   await keeper.getByRole('radio', { name: 'I’m new' }).click();
   await keeper.getByRole('textbox', { name: 'Name' }).fill('Ana');
-  await keeper.getByRole('textbox', { name: 'Email' }).fill('ana@example.com');
+  await keeper.getByRole('textbox', { name: 'Email' }).fill('keeper@example.com');
   await keeper.getByRole('textbox', { name: 'Password' }).fill('a long test password');
   await button(keeper, 'Create account').click();
   await button(keeper, 'Add to my account').click();
