@@ -135,9 +135,9 @@ export class Device {
   async deleteAccount(password: string): Promise<void> {
     const { library, syncer } = this;
     if (!syncer) throw new Refusal('signed_out', 'Sign in to delete your account.');
-    await syncer.call('deleteAccount', { body: { password } });
+    await syncer.deleteAccount(password);
     await this.inTurn(async () => {
-      await this.leave();
+      if (this.library === library) await this.leave();
       await library.disk.remove(library.disk.keysUnder(''));
     });
   }

@@ -126,6 +126,11 @@ export class Syncer implements SyncContext {
     this.request('logOut', {}).catch(() => undefined);
   }
 
+  /** Outlives `stop`, since the server ends this session before it answers. */
+  async deleteAccount(password: string): Promise<void> {
+    await this.request('deleteAccount', { body: { password } });
+  }
+
   stop(): void {
     this.isStopped = true;
     this.lanes.stop();

@@ -26,6 +26,8 @@ export class Network {
   /** How often a request or a reply is lost, doubled or held back. */
   unreliability = 0;
   isDown = false;
+  /** Added to each HTTP reply, so that the socket's news comes first. */
+  replyLag = 0;
   private readonly sockets = new Set<{ isSilent: boolean; sever(): void }>();
 
   constructor(
@@ -57,7 +59,7 @@ export class Network {
           const deliver = async () => {
             const answer = await this.answer(sent);
             if (this.isDown || this.goesWrong()) return;
-            clock.after(this.delay(), () => isAlive() && (cancel(), resolve(answer)));
+            clock.after(this.delay() + this.replyLag, () => isAlive() && (cancel(), resolve(answer)));
           };
           if (this.isDown || this.goesWrong()) return;
           clock.after(this.delay(), deliver);

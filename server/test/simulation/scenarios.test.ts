@@ -223,3 +223,18 @@ it('makes room by dropping only logs that the server holds, and fetches them aga
   await wait();
   expect(totalsOn(ana, finished)).toEqual([3, 0]);
 });
+
+describe('deleting an account', () => {
+  it('clears the device, even when the session ends before the answer comes', async () => {
+    const { id } = libraryOf(ben).user;
+    startGame(libraryOf(ben), QUICK_SETUP);
+    await wait();
+    const keptKeys = () => [...ben.stored.keys()].filter((key) => key.includes(id));
+    expect(keptKeys()).not.toEqual([]);
+
+    ben.network.replyLag = 500;
+    await settled(ben.device!.deleteAccount(ben.person.credentials.password));
+    expect(ben.device!.state.get().mode).toBe('guest');
+    expect(keptKeys()).toEqual([]);
+  });
+});
