@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { TopBar } from '@/components/ui/TopBar';
 import { useFinishForm } from '@/hooks/game/useFinishForm';
@@ -58,6 +59,20 @@ export function FinishForm({ game }: { game: Game }): ReactElement {
         <CardChecks table={table} />
       ) : (
         <Banner icon="eye-outline" message={`${table.keeper} is still scoring this game.`} />
+      )}
+      {table.canScore && game.openPlay && (
+        <Card>
+          <SwitchRow
+            label={game.openPlay.description}
+            hint={
+              game.openPlay.counts
+                ? 'It is unfinished, and counts for its leader.'
+                : 'It is left out of the result.'
+            }
+            value={game.openPlay.counts}
+            onChange={(counts) => table.play({ kind: 'openPlay', counts })}
+          />
+        </Card>
       )}
       {table.canScore && !game.info.gameType && (
         <Card>

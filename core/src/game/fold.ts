@@ -41,6 +41,7 @@ export class GameFold {
   private status: GameStatus = 'active';
   private givenName = '';
   private tieBreak: readonly string[] = [];
+  private countsOpenPlay = true;
   private undoTarget: string | undefined;
 
   constructor(private readonly gameType: GameInfo['gameType']) {
@@ -75,6 +76,9 @@ export class GameFold {
       case 'direction':
         this.winDirection = entry.winDirection;
         break;
+      case 'openPlay':
+        this.countsOpenPlay = entry.counts;
+        break;
       case 'review':
         break;
       default: {
@@ -103,6 +107,7 @@ export class GameFold {
       rows: outcome.rows,
       figure: outcome.figure,
       dealerId: outcome.dealerId,
+      openPlay: outcome.openPlay ? { description: outcome.openPlay, counts: this.countsOpenPlay } : undefined,
       detail: outcome.detail,
       undoTarget: this.undoTarget,
     };
@@ -114,6 +119,7 @@ export class GameFold {
       winDirection: this.winDirection,
       columns,
       isFinished: this.status === 'finished',
+      settlesOpenPlay: this.status === 'finished' && this.countsOpenPlay,
     };
   }
 }

@@ -55,6 +55,8 @@ export interface Game<Detail = unknown> {
   rows: BoardRow[];
   figure: Board['figure'];
   dealerId: string | undefined;
+  /** A set or round left unfinished, and whether finishing the game counts it. */
+  openPlay: { description: string; counts: boolean } | undefined;
   detail: Detail;
   keeper: Keeper;
   /** What the next Undo takes back. */

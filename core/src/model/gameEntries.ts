@@ -43,6 +43,8 @@ export const gameEntrySchema = z.discriminatedUnion('kind', [
   /** Columns in `tieBreak` win their ties, the earlier first. */
   entryOf('finish', { name: labelSchema.optional(), tieBreak: columnIdsSchema.optional() }),
   entryOf('reopen', {}),
+  /** Whether a finish counts the set or round in play as it stands. It does until this says otherwise. */
+  entryOf('openPlay', { counts: z.boolean() }),
   /** Always for its author; null gives their column up. */
   entryOf('claim', {
     columnId: idSchema.nullable(),

@@ -1,5 +1,5 @@
 import { LineScore } from './lineScore';
-import { isPoint, leadOf, type SidesDetail, sidesOutcome, tapFor, winnerOf } from './sides';
+import { isPoint, leadOf, scoreLineOf, type SidesDetail, sidesOutcome, tapFor, winnerOf } from './sides';
 import { addPoints, pointsOf } from './table';
 import type { Rules, Table } from './types';
 
@@ -34,7 +34,11 @@ export const cornholeRules: Rules<CornholeState, SidesDetail> = {
   },
 
   outcome(state, table) {
-    const { line, totals } = state;
+    const { line } = state;
+    const lead = leadOf(line.current, table);
+    const totals = new Map(state.totals);
+    const settled = table.settlesOpenPlay ? lead : undefined;
+    if (settled) addPoints(totals, settled.columnId, settled.margin);
     const over = isOver(state, table);
     const inPlay = !over && !table.isFinished;
     return sidesOutcome(table, {
@@ -42,7 +46,8 @@ export const cornholeRules: Rules<CornholeState, SidesDetail> = {
       totals,
       over,
       hasBegun: line.hasBegun,
-      rows: line.rows(table, !inPlay, (round) => `Round ${round}`),
+      rows: line.rows(table, !inPlay && !settled, (round) => `Round ${round}`),
+      openPlay: lead && `Round ${line.period} stands at ${scoreLineOf(line.current, table)}`,
       noteOf: (id) => (inPlay ? `${pointsOf(line.current, id)} this round` : undefined),
       taps: over ? [] : TAPS,
       nextLabel: over ? undefined : 'Score the round',

@@ -2,7 +2,16 @@ import type { GameType } from '../model/gameType';
 import { counted } from '../model/wording';
 import { LineScore } from './lineScore';
 import { numberOption } from './options';
-import { isDeuce, isPoint, leadOf, type SidesDetail, sidesOutcome, tapFor, winnerOf } from './sides';
+import {
+  isDeuce,
+  isPoint,
+  leadOf,
+  scoreLineOf,
+  type SidesDetail,
+  sidesOutcome,
+  tapFor,
+  winnerOf,
+} from './sides';
 import { addPoints, pointsOf } from './table';
 import type { Rules, Table } from './types';
 
@@ -48,10 +57,12 @@ export const setsRules: Rules<SetsState, SidesDetail> = {
   },
 
   outcome(state, table) {
-    const { line, setsWon } = state;
+    const { line } = state;
     const over = isOver(state, table);
     const target = targetOf(state, table.type);
     const lead = leadOf(line.current, table);
+    const setsWon = new Map(state.setsWon);
+    if (lead && table.settlesOpenPlay) addPoints(setsWon, lead.columnId, 1);
     const noteOf = (id: string): string => {
       const won = pointsOf(setsWon, id);
       const sets = `${counted(won, 'set')} won`;
@@ -66,6 +77,7 @@ export const setsRules: Rules<SetsState, SidesDetail> = {
       over,
       hasBegun: line.hasBegun,
       rows: line.rows(table, !inPlay && line.current.size === 0, (set) => `Set ${set}`),
+      openPlay: lead && `Set ${line.period} stands at ${scoreLineOf(line.current, table)}`,
       noteOf,
       taps: over ? [] : TAPS,
       nextLabel: !over && lead ? 'End set' : undefined,

@@ -57,6 +57,11 @@ export function isDeuce(points: Points, table: Table, target: number): boolean {
   return !leadOf(points, table) && table.columns.some(({ id }) => pointsOf(points, id) >= target - 1);
 }
 
+/** "3–0", in the order of the columns. */
+export function scoreLineOf(points: Points, table: Table): string {
+  return table.columns.map(({ id }) => pointsOf(points, id)).join('–');
+}
+
 interface SidesView extends Omit<SidesDetail, 'scores'> {
   totals: Points;
   /** Where the large numbers are not the totals. */
@@ -64,13 +69,14 @@ interface SidesView extends Omit<SidesDetail, 'scores'> {
   over: boolean;
   hasBegun: boolean;
   rows?: BoardRow[];
+  openPlay?: string;
   noteOf?(columnId: string): string | undefined;
   rankOf?(columnId: string): number;
 }
 
 export function sidesOutcome(table: Table, view: SidesView): Outcome<SidesDetail> {
   const { stage, totals, scores = totals, over, activeId, taps, nextLabel } = view;
-  const scoreLine = table.columns.map(({ id }) => pointsOf(scores, id)).join('–');
+  const scoreLine = scoreLineOf(scores, table);
   return {
     standings: table.columns.map(({ id }) => ({
       total: pointsOf(totals, id),
@@ -83,6 +89,7 @@ export function sidesOutcome(table: Table, view: SidesView): Outcome<SidesDetail
     progress: scoreLine ? `${stage} · ${scoreLine}` : stage,
     tellsLead: true,
     rows: view.rows ?? [],
+    openPlay: view.openPlay,
     // Spectators see the sides listed by place, so the label says which number is whose.
     figure: { label: table.columns.map(({ name }) => name).join(' – '), value: scoreLine },
     detail: { stage, scores: new Map(scores), activeId, taps, nextLabel },

@@ -18,6 +18,8 @@ export interface Table {
   winDirection: WinDirection;
   columns: readonly TableColumn[];
   isFinished: boolean;
+  /** The game was finished in the middle of a set or round, which counts as it stands. */
+  settlesOpenPlay: boolean;
 }
 
 export interface Standing {
@@ -44,6 +46,8 @@ export interface Outcome<Detail> {
   rows: BoardRow[];
   figure?: Board['figure'];
   dealerId?: string;
+  /** The set or round in play, while settling it would change the totals: "Set 1 stands at 3–0". */
+  openPlay?: string;
   /** What this game's own board draws. */
   detail: Detail;
 }

@@ -39,6 +39,8 @@ export function describeEntry(game: Game, entry: GameEntry): string {
       return `Finish the game${entry.name ? ` as ${entry.name}` : ''}`;
     case 'reopen':
       return 'Reopen the game';
+    case 'openPlay':
+      return `${entry.counts ? 'Count' : 'Leave out'} the unfinished set or round`;
     case 'claim':
       return columnId ? `Claim ${name}` : 'Give up a claim';
     case 'unclaim':

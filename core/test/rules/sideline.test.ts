@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import type { GameType, SidesDetail } from '../../src';
+import { BUILT_IN_TYPES, type GameType, playerRange, type SidesDetail } from '../../src';
 import { NEXT, point, repeat, TestGame, typeOf } from '../support';
 
 const A = point('ana');
 const B = point('ben');
+const FINISH = { kind: 'finish' } as const;
 const start = (id: string, changes?: Partial<GameType>) => new TestGame<SidesDetail>(typeOf(id, changes));
 
 describe('volleyball', () => {
@@ -48,7 +49,21 @@ describe('volleyball', () => {
   });
 
   it('is a draw when finished level on sets', () => {
-    expect(start('volleyball').play(A, NEXT, B, NEXT, A, { kind: 'finish' }).places).toEqual([1, 1]);
+    expect(start('volleyball').play(A, NEXT, B, NEXT, FINISH).places).toEqual([1, 1]);
+    expect(start('volleyball').play(A, NEXT, B, NEXT, A, B, FINISH).places).toEqual([1, 1]);
+  });
+
+  it('gives the set in play to its leader at Finish, and plays it on once reopened', () => {
+    const played = start('volleyball').play(A, A, A);
+    expect(played.game.openPlay).toEqual({ description: 'Set 1 stands at 3–0', counts: true });
+    expect(played.play(FINISH).game).toMatchObject({ headline: 'Ana won', progress: 'Final · 1–0' });
+    expect(played.play({ kind: 'reopen' }, B).game.progress).toBe('Set 1 · 3–1');
+    expect(played.totals).toEqual([0, 0]);
+  });
+
+  it('leaves the set in play out when the keeper says so', () => {
+    const played = start('volleyball').play(A, NEXT, B, { kind: 'openPlay', counts: false }, FINISH);
+    expect(played.totals).toEqual([1, 0]);
   });
 });
 
@@ -115,3 +130,10 @@ describe('against the clock', () => {
     expect(played.places).toEqual([1, 2]);
   });
 });
+
+it.each(BUILT_IN_TYPES.filter((type) => playerRange(type).max === 2))(
+  '$name, finished early, goes to the only side that scored',
+  (type) => {
+    expect(new TestGame(type).play(B, B, FINISH).places).toEqual([2, 1]);
+  },
+);

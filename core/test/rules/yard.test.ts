@@ -12,6 +12,12 @@ describe('cornhole', () => {
     expect(played.play(A, B, NEXT).totals).toEqual([3, 0]);
   });
 
+  it('scores the round in play at Finish', () => {
+    const played = new TestGame('cornhole').play(A, NEXT, A, point('ben', 3), B, { kind: 'finish' });
+    expect(played.totals).toEqual([1, 3]);
+    expect(played.game.rows.at(-1)).toEqual({ label: 'Round 2', cells: ['1', '4'] });
+  });
+
   it('is won at 21 or more', () => {
     const played = new TestGame('cornhole').play(...repeat(2, point('ben', 10), NEXT), point('ben', 3));
     expect(played.game.over).toBe(false);

@@ -39,6 +39,7 @@ const anyUpset = fc.oneof(
   draft('order', { columnIds: fc.array(columnId, { maxLength: 4 }) }),
   draft('direction', { winDirection: fc.constantFrom('high', 'low') }),
   draft('instantWin', { columnId }),
+  draft('openPlay', { counts: fc.boolean() }),
 );
 
 /** Any game's moves, legal or not, with the table changing now and then. */
