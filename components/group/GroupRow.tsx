@@ -29,6 +29,7 @@ export function GroupRow({ group, isOpen, onPress }: Props): ReactElement {
   const active = summaries.filter(({ status }) => status !== 'finished');
   const live = active.find(({ playedAt }) => Date.now() - playedAt < LIVE_FOR_MS);
   const [latest] = summaries;
+  const { gameNames } = group.roster;
   const counts = [
     counted(activePlayers(group.roster).length, 'player'),
     counted(summaries.length - active.length, 'game'),
@@ -36,7 +37,9 @@ export function GroupRow({ group, isOpen, onPress }: Props): ReactElement {
   ];
   const lines = [
     counts.filter(Boolean).join(' · '),
-    live ? `Playing ${live.name}` : latest && `${dayLabel(latest.playedAt)}: ${latest.name}`,
+    live
+      ? `Playing ${gameNames.today(live.name)}`
+      : latest && `${dayLabel(latest.playedAt)}: ${gameNames.today(latest.name)}`,
     wasOvertaken && 'Your house rules edit was replaced',
   ];
   return (
