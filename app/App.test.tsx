@@ -3,8 +3,6 @@ import { BackHandler, Linking } from 'react-native';
 
 import { App } from './App';
 
-jest.useFakeTimers();
-
 test('the app starts, and a tab opens its screen', async () => {
   render(<App />);
   fireEvent.press(await screen.findByRole('tab', { name: 'Toolbox' }));

@@ -53,7 +53,6 @@ jest.mock('expo-file-system', () => ({
 
 const toast = jest.fn();
 hostToasts(toast);
-jest.useFakeTimers();
 
 test('a sound plays with the silent switch on, loads once, and obeys the setting', async () => {
   playSound('bust');

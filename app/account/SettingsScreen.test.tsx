@@ -1,8 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
+import { press, type } from '@/test/user';
 
 import { App } from '../App';
-
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openSettings() {
   render(<App />);
@@ -12,12 +11,12 @@ async function openSettings() {
 test('a guest changes their name and colour', async () => {
   await openSettings();
   await press(/^Name and colour/);
-  fireEvent.changeText(await screen.findByLabelText('Name'), ' ');
+  await type('Name', ' ');
   await press('Save');
   expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
 
-  fireEvent.changeText(screen.getByLabelText('Name'), ' Ana ');
-  fireEvent.press(screen.getByRole('radio', { name: 'Mint' }));
+  await type('Name', ' Ana ');
+  await press('Mint', 'radio');
   await press('Save');
   expect(await screen.findByRole('button', { name: 'Name and colour: Ana, Mint' })).toBeOnTheScreen();
 });
@@ -25,11 +24,11 @@ test('a guest changes their name and colour', async () => {
 test('a phone takes another server address, and refuses what is not one', async () => {
   await openSettings();
   await press(/^Server/);
-  fireEvent.changeText(await screen.findByLabelText('Server address'), 'not an address');
+  await type('Server address', 'not an address');
   await press('Save');
   expect(await screen.findByText(/^Enter the server’s address/)).toBeOnTheScreen();
 
-  fireEvent.changeText(screen.getByLabelText('Server address'), 'Scores.Example.com/live');
+  await type('Server address', 'Scores.Example.com/live');
   await press('Save');
   expect(await screen.findByText('https://scores.example.com')).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AppState } from 'react-native';
 
 import * as ScoreTextModule from '@/components/scorecard/ScoreText';
+import { press, type } from '@/test/user';
 
 import { App } from '../App';
 
@@ -11,8 +12,6 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => undefined),
   notificationAsync: jest.fn(async () => undefined),
 }));
-
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function enter(...keys: string[]) {
   for (const key of keys) await press(key);
@@ -55,12 +54,12 @@ test('a half-typed number is saved when the app is hidden, and typing goes on af
 
 test('a guest who claims a named column keeps that name in the result', async () => {
   await press('Edit Column 3');
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Ana');
+  await type('Name', 'Ana');
   await press('This is me');
   expect(screen.getAllByLabelText(/^Edit /)[0]).toHaveAccessibleName('Edit Ana, you');
 
   await enter('7', 'Finish');
-  fireEvent.changeText(await screen.findByLabelText('Game name'), 'skipbo');
+  await type('Game name', 'skipbo');
   await press('Save result');
   expect(await screen.findByRole('heading', { name: 'Ana won' })).toBeOnTheScreen();
   expect(screen.getByText('Skip-Bo · Today')).toBeOnTheScreen();

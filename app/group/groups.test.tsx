@@ -1,18 +1,8 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { press, type } from '@/test/user';
 
 import { App } from '../App';
-
-jest.useFakeTimers();
-
-async function press(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
-async function type(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function openNewGroup() {
   jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('gamenight://app/groups');

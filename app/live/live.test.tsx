@@ -1,9 +1,10 @@
 import type { ApiRequest, Board, SocketEvents } from '@game-night/core';
-import { act, fireEvent, fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Audio } from 'expo-av';
 
 import { App } from '@/app/App';
 import { transport } from '@/services/device/transport';
+import { press, type } from '@/test/user';
 
 let mockScan: (text: string) => void;
 let mockCameraAllowed = true;
@@ -51,8 +52,6 @@ beforeEach(() => {
   });
 });
 
-const press = async (name: string | RegExp) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
 const standings = () =>
   screen.getAllByRole('button', { name: /: total/ }).map((card) => card.props.accessibilityLabel);
 
@@ -62,7 +61,7 @@ async function openJoin() {
 }
 
 async function enter(typed: string) {
-  fireEvent.changeText(await screen.findByLabelText('Live code'), typed);
+  await type('Live code', typed);
   await press('Watch');
 }
 

@@ -1,15 +1,13 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
+import { press, type } from '@/test/user';
 
 import { App } from '../App';
 
 const button = (name: string) => screen.findByRole('button', { name });
-const press = async (name: string) => fireEvent.press(await button(name));
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function search(query: string) {
   render(<App />);
-  fireEvent.press(await screen.findByRole('tab', { name: 'New Game' }));
+  await press('New Game', 'tab');
   await type('Search games', query);
 }
 
@@ -25,7 +23,7 @@ test('a table that is too large is told how to fit, and plays in teams', async (
   expect(await screen.findByText(/Cornhole has room for 2 sides/)).toBeOnTheScreen();
 
   await press('Move Dee up');
-  fireEvent.press(screen.getByRole('switch', { name: /Play in teams/ }));
+  await press(/Play in teams/, 'switch');
   await press('Start');
   expect(await screen.findAllByLabelText(/Ana & Dee/)).not.toHaveLength(0);
   expect(screen.queryByLabelText('Add names')).toBeNull();

@@ -1,18 +1,16 @@
 import { createGroup } from '@game-night/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import { useLibrary } from '@/hooks/store/useDevice';
 import { playSound } from '@/services/sound';
 import { comeToForeground } from '@/test/appState';
 import { renderScreen } from '@/test/renderScreen';
+import { press, type } from '@/test/user';
 
 import { Toolbox } from './Toolbox';
 
 jest.mock('@/services/sound');
-jest.useFakeTimers();
-
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 /** A phone's clock moves on in the background while its timeouts stand still. */
 async function sleepInBackground(seconds) {
@@ -23,8 +21,8 @@ async function sleepInBackground(seconds) {
 
 test('the timer is right after the background, and buzzes once', async () => {
   renderScreen(<Toolbox />);
-  await press('radio', '2:00');
-  await press('button', 'Start');
+  await press('2:00', 'radio');
+  await press('Start');
 
   await sleepInBackground(90);
   expect(screen.getByRole('timer')).toHaveTextContent('0:30');
@@ -44,13 +42,13 @@ function ToolboxWithGroup() {
 
 test("the shuffler takes a group's roster and typed names", async () => {
   renderScreen(<ToolboxWithGroup />);
-  await press('radio', 'Teams');
-  await press('button', 'Use a roster');
-  await press('button', /Friday Table/);
+  await press('Teams', 'radio');
+  await press('Use a roster');
+  await press(/Friday Table/);
   await screen.findByRole('checkbox', { name: 'Ana' });
-  fireEvent.changeText(screen.getByLabelText('Add names'), 'Ben');
-  await press('button', 'Add');
-  await press('button', 'Shuffle');
+  await type('Add names', 'Ben');
+  await press('Add');
+  await press('Shuffle');
 
   expect(screen.getAllByText(/^Team \d$/)).toHaveLength(2);
   expect(screen.queryByText('Zed')).toBeNull();

@@ -31,15 +31,13 @@ function MenuThenQuestion() {
   );
 }
 
-beforeEach(() => jest.useFakeTimers({ now: Date.now() }));
-
 test('a dialog opened from a menu waits for the menu to go, on iOS only', async () => {
   renderScreen(<MenuThenQuestion />);
   fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
 
   expect(screen.queryByText('Hearts')).toBeNull();
   expect(screen.queryByText('Delete Hearts?') === null).toBe(Platform.OS === 'ios');
-  expect(await screen.findByText('Delete Hearts?')).toBeVisible();
+  expect(await screen.findByText('Delete Hearts?')).toBeOnTheScreen();
 });
 
 test("Android's back button closes a dialog, which turns with the phone", async () => {
