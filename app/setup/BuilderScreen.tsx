@@ -12,7 +12,7 @@ import { type ReactElement, useState } from 'react';
 import { CustomGameFields } from '@/components/setup/CustomGameFields';
 import { formErrors } from '@/utils/formErrors';
 import { MissingScreen } from '@/components/setup/MissingScreen';
-import { SetupFrame } from '@/components/setup/SetupFrame';
+import { CHECK_FIELDS, SetupFrame } from '@/components/setup/SetupFrame';
 import { useGameType, useTypeHomes } from '@/hooks/setup/useGameTypes';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { attempt } from '@/hooks/store/attempt';
@@ -55,7 +55,7 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
   return (
     <SetupFrame
       title={editing ? 'Edit game' : 'Custom game'}
-      problem={form.submitCount > 0 && !form.isValid && 'Check the fields marked in red.'}
+      problem={form.submitCount > 0 && !form.isValid && CHECK_FIELDS}
       submitLabel="Save"
       onSubmit={() => void (form.isSubmitting || form.submitForm())}
       guard={guard}

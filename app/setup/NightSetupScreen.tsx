@@ -7,7 +7,6 @@ import { PlayerPicker } from '@/components/setup/PlayerPicker';
 import { SeatOrder } from '@/components/setup/SeatOrder';
 import { SetupFrame } from '@/components/setup/SetupFrame';
 import { TeamsCard } from '@/components/setup/TeamsCard';
-import { AppText } from '@/components/ui/AppText';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useLastTable } from '@/hooks/setup/useLastTable';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -44,16 +43,14 @@ export function NightSetupScreen({ route, navigation }: ScreenProps<'NightSetup'
   return (
     <SetupFrame
       title={playlist.name}
+      summary={gamesOfPlaylist(group, playlist)
+        .flatMap((type) => type?.name ?? [])
+        .join(' · ')}
       problem={hasTried && (draft.typedProblem ?? nightLineupProblem(draft.lineup))}
       submitLabel="Start the night"
       onSubmit={start}
       guard={guard}
     >
-      <AppText variant="small" center numberOfLines={3}>
-        {gamesOfPlaylist(group, playlist)
-          .flatMap((type) => type?.name ?? [])
-          .join(' · ')}
-      </AppText>
       {underWay && (
         <>
           <SectionTitle title="Already under way" />

@@ -11,7 +11,6 @@ import {
   seatLineup,
   tableFor,
   withGroupDefaults,
-  withOwnSide,
 } from '@game-night/core';
 import { useNavigation } from '@react-navigation/native';
 
@@ -22,7 +21,7 @@ import { useLibrary } from '../store/useDevice';
 export interface NightActions {
   /** Who would play a game, and why they can't as they sit. */
   seating: (slot: NightSlot) => { names: string; problem: string | undefined };
-  /** Starts a game with the same table, or asks for another where that one does not fit. */
+  /** Starts a game with the same table. Where that does not fit, or a match needs its teams, it asks first. */
   play: (slot: NightSlot) => void;
   playWith: (slot: NightSlot, setup: GameSetup) => void;
   changeTable: (slot: NightSlot) => void;
@@ -47,13 +46,14 @@ export function useNightActions(group: Group, progress: NightProgress): NightAct
     },
     play(slot) {
       const { type } = slot;
-      if (!type || actions.seating(slot).problem) return actions.changeTable(slot);
+      if (!type || type.category === 'sideline' || actions.seating(slot).problem)
+        return actions.changeTable(slot);
       const seats = attempt(() => seatLineup(library, group.id, tableFor(group, progress, type)));
       if (seats)
         actions.playWith(slot, { gameType: withGroupDefaults(type, group), groupId: group.id, seats });
     },
     playWith(slot, setup) {
-      const gameId = startGame(withOwnSide(setup, group.roster.playerOfUser(library.user.id)?.id));
+      const gameId = startGame(setup);
       if (gameId) attempt(() => fillNightSlot(library, placeOf(slot), gameId));
     },
     changeTable: (slot) => navigation.navigate('NightTable', placeOf(slot)),

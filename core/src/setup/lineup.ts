@@ -120,9 +120,14 @@ export function lineupOfSeats(seats: readonly Seat[], roster: Roster | undefined
   return lineupIn({ sitters, teamCount: depth > 1 ? columns.length : 0 }, roster);
 }
 
+/** "Ana & Cy" */
+export function describeTeam(people: readonly Sitter[]): string {
+  return people.map(({ name }) => name).join(' & ');
+}
+
 /** "Ana, Ben and Cy", or "Ana & Cy vs Ben & Dee". */
 export function describeLineup(lineup: Lineup): string {
-  const columns = columnsOfLineup(lineup).map((people) => people.map(({ name }) => name).join(' & '));
+  const columns = columnsOfLineup(lineup).map(describeTeam);
   return lineup.teamCount === 0 ? listed(columns) : columns.join(' vs ');
 }
 
@@ -139,19 +144,23 @@ export function lineupProblem(lineup: Lineup, name: string, { min, max }: Player
   return `${name} has room for ${counted(max, max === 2 ? 'side' : unit)}. ${way}`;
 }
 
-/** Partners are known only by id, so a typed name in a team joins the roster now rather than at Finish. */
+/** Seats people by id alone, so a typed name joins the roster now rather than at Finish. */
+export function seatTeam(library: Library, groupId: string | null, people: readonly Sitter[]): Seat {
+  return seatOf(
+    people.map(({ name, player }) => {
+      const partner = player ?? ensurePlayer(library, groupId, name);
+      if (partner) return partner;
+      throw new Refusal('over_limit', `The roster is full, so ${name} can't join a team.`);
+    }),
+  );
+}
+
 export function seatLineup(library: Library, groupId: string | null, lineup: Lineup): Seat[] {
   return columnsOfLineup(lineup).map((people) => {
     const [only] = people;
-    if (only && people.length === 1) {
-      return only.player ? seatOf([only.player]) : seatNamed(library.rosterOf(groupId), only.name);
-    }
-    return seatOf(
-      people.map(({ name, player }) => {
-        const partner = player ?? ensurePlayer(library, groupId, name);
-        if (partner) return partner;
-        throw new Refusal('over_limit', `The roster is full, so ${name} can't join a team.`);
-      }),
-    );
+    const isTypedAlone = only && !only.player && people.length === 1;
+    return isTypedAlone
+      ? seatNamed(library.rosterOf(groupId), only.name)
+      : seatTeam(library, groupId, people);
   });
 }

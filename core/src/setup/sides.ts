@@ -1,10 +1,12 @@
 import * as z from 'zod';
 import { labelSchema } from '../model/fields';
 import type { GameSummary } from '../model/game';
+import type { Seat } from '../model/gameEntries';
 import type { GameType } from '../model/gameType';
 import { nameKey } from '../model/names';
 import { withOption } from '../rules/options';
 import type { GameSetup } from '../store/tableActions';
+import { columnsOfLineup, type Lineup, type Sitter } from './lineup';
 
 export const sidesSchema = z
   .object({ team: labelSchema, opponent: labelSchema, season: labelSchema, isHome: z.boolean() })
@@ -19,25 +21,31 @@ export function hasHomeSide(type: GameType): boolean {
   return type.rulesKey === 'innings';
 }
 
-export function sidelineSetup(type: GameType, groupId: string | null, sides: Sides): GameSetup {
+/** A match of a night has players too: `seats` holds the own side's, then the opponent's. */
+export function sidelineSetup(
+  type: GameType,
+  groupId: string | null,
+  sides: Sides,
+  seats: readonly Seat[] = [],
+): GameSetup {
   const ownSide = hasHomeSide(type) && sides.isHome ? 1 : 0;
-  const names = ownSide === 0 ? [sides.team, sides.opponent] : [sides.opponent, sides.team];
+  const named = [sides.team, sides.opponent].map((teamName, side) => ({
+    ...seats[side],
+    ...(teamName && { teamName }),
+  }));
   return {
     gameType: withOption(type, 'ownSide', ownSide),
     groupId,
     season: sides.season || null,
-    seats: names.map((teamName) => (teamName ? { teamName } : {})),
+    seats: ownSide === 0 ? named : named.reverse(),
   };
 }
 
-/** For a sideline game that was seated like any other table: the keeper's side is the one they play on. */
-export function withOwnSide(setup: GameSetup, playerId: string | undefined): GameSetup {
-  const { gameType, seats } = setup;
-  if (gameType?.category !== 'sideline') return setup;
-  const side = seats.findIndex(
-    (seat) => playerId && [seat.playerId, ...(seat.partnerIds ?? [])].includes(playerId),
-  );
-  return { ...setup, gameType: withOption(gameType, 'ownSide', Math.max(0, side)) };
+/** The side that a user plays on, or else the first, comes first. */
+export function ownSideFirst(lineup: Lineup, userId: string): Sitter[][] {
+  const isOwn = (people: Sitter[]): number =>
+    Number(people.some(({ player }) => player?.linkedUserId === userId));
+  return columnsOfLineup(lineup).sort((a, b) => isOwn(b) - isOwn(a));
 }
 
 /** Those whose name holds what was typed, each once: the team's own opponents first, then the latest met. */
