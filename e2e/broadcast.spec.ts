@@ -1,5 +1,5 @@
 import { button, quickGame, saveResult, score, shown } from './scoring';
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, test, VIEWPORTS } from './support';
 import {
   broadcast,
   enterCode,
@@ -200,4 +200,14 @@ test('a guest’s claim reorders their own screen and tells no one', async ({ ne
   await guest.getByRole('button', { name: 'Dee: total' }).click();
   await button(guest, 'This is not me').click();
   await expectInApp(guest, ['Ana 4', 'Ben 3', 'Cy 2', 'Dee 1']);
+});
+
+test('on its side, a phone shows the QR code, the link and Stop together', async ({ newDevice, server }) => {
+  const keeper = await newDevice({ signedInAs: await server.signUp('Ana'), viewport: VIEWPORTS.landscape });
+  await quickGame(keeper);
+  await button(keeper, 'Broadcast').click();
+  const qrCode = keeper.getByRole('img', { name: 'QR code for the live page' });
+  for (const part of [qrCode, button(keeper, 'Send link'), button(keeper, 'Stop')]) {
+    await expect(part).toBeInViewport({ ratio: 0.99 });
+  }
 });

@@ -257,3 +257,17 @@ test('the owner renames, replaces the invite, removes a game and passes the grou
   await expect(shown(tablet, 'Gather your table')).toBeVisible();
   await expect(shown(member, 'Sunday Table was deleted.')).toBeVisible();
 });
+
+test('an invite offers a guest the roster player of their own name', async ({ newDevice, server }) => {
+  const group = await seedGroup(server, await server.signUp('Ana'), [], ['Cy', 'Dee']);
+  const page = await newDevice({ path: '/app/settings' });
+  await page.getByRole('button', { name: /^Name and colour/ }).click();
+  await field(page, 'Name').fill('dee');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('button', { name: /^Name and colour: dee/ })).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Join').click();
+  await field(page, 'Live code').fill(server.url + group.invitePath);
+  await button(page, 'Watch').click();
+  await expect(button(page, 'Sign in and join as Dee')).toBeVisible();
+});

@@ -100,3 +100,12 @@ test('every tool is accessible on a small phone', async ({ newDevice }) => {
     await expectAccessible(page);
   }
 });
+
+test('on its side, a phone shows each tool’s main button without scrolling', async ({ newDevice }) => {
+  const page = await newDevice({ path: '/app/toolbox', viewport: VIEWPORTS.landscape });
+  const buttons = { Timer: 'Start', Dice: 'Roll', Spinner: 'Spin', Teams: 'Shuffle', Calculator: 'Equals' };
+  for (const [tool, name] of Object.entries(buttons)) {
+    await choose(page, tool);
+    await expect(button(page, name)).toBeInViewport({ ratio: 0.99 });
+  }
+});

@@ -7,11 +7,10 @@ import { UpNext } from '@/components/playlist/UpNext';
 import { MissingScreen } from '@/components/setup/MissingScreen';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmAction } from '@/components/ui/ConfirmAction';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useNights } from '@/hooks/setup/useNights';
-import { attempt } from '@/hooks/store/attempt';
 import { useLibrary } from '@/hooks/store/useDevice';
 import { useGroup } from '@/hooks/store/useGroups';
 import { dayLabel } from '@/utils/dates';
@@ -36,18 +35,16 @@ export function NightScreen({ route }: ScreenProps<'Night'>): ReactElement {
       <NightStandings progress={progress} />
       <NightGames group={group} progress={progress} />
       {current && <Button icon="flag-outline" label="End the night" onPress={() => setIsEnding(true)} />}
-      <ConfirmDialog
-        visible={isEnding}
-        title="End the night now?"
-        message="The games still to come are dropped for everyone. A game in play counts if it is finished later."
-        confirmLabel="End it"
-        cancelLabel="Keep playing"
-        onClose={() => setIsEnding(false)}
-        onConfirm={() => {
-          attempt(() => endNight(library, groupId, nightId));
-          setIsEnding(false);
-        }}
-      />
+      {isEnding && (
+        <ConfirmAction
+          title="End the night now?"
+          message="The games still to come are dropped for everyone. A game in play counts if it is finished later."
+          confirmLabel="End it"
+          cancelLabel="Keep playing"
+          onClose={() => setIsEnding(false)}
+          act={() => endNight(library, groupId, nightId)}
+        />
+      )}
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
-import { useAction } from '@/hooks/group/useAction';
+import { useAction } from '@/hooks/useAction';
 import { attempt } from '@/hooks/store/attempt';
 import { useLibrary } from '@/hooks/store/useDevice';
 import { showToast } from '@/services/toast';

@@ -23,6 +23,7 @@ export function EditPlayerDialog({ group, player, onClose }: Props): ReactElemen
       label="Name"
       initial={shown.name}
       submitLabel="Save"
+      dirty={color !== shown.color}
       onSubmit={(name) => editPlayer(library, group.roster, shown, { name, color })}
       onClose={onClose}
     >

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
+import { ConfirmAction, type Question } from '@/components/ui/ConfirmAction';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -14,7 +15,6 @@ import { useGroupAdmin } from '@/hooks/group/useGroupAdmin';
 import { useSession } from '@/hooks/store/useDevice';
 import { dayLabel } from '@/utils/dates';
 
-import { ConfirmAction, type Question } from './ConfirmAction';
 import { InviteDialog } from './InviteDialog';
 import { MemberRow } from './MemberRow';
 import { NameDialog } from './NameDialog';

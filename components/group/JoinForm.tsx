@@ -1,4 +1,4 @@
-import { counted, matchingName, nameKey } from '@game-night/core';
+import { counted, GUEST_NAME, matchingName, nameKey } from '@game-night/core';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
 import { TopBar } from '@/components/ui/TopBar';
 import { size, space } from '@/constants/theme';
-import type { Action } from '@/hooks/group/useAction';
+import type { Action } from '@/hooks/useAction';
 import type { InvitePreview } from '@/hooks/group/useInvite';
 import { useSession } from '@/hooks/store/useDevice';
 
@@ -29,7 +29,7 @@ export function JoinForm({ preview: { name, memberCount, players }, join }: Prop
   const [picked, setPicked] = useState<{ id: string | undefined }>();
   const [query, setQuery] = useState('');
   const namesake = players.find(
-    (player) => mode !== 'guest' && nameKey(player.name) === nameKey(user.displayName),
+    (player) => user.displayName !== GUEST_NAME && nameKey(player.name) === nameKey(user.displayName),
   );
   const chosen = picked ? players.find(({ id }) => id === picked.id) : namesake;
   const verb = mode === 'signedIn' ? 'Join' : 'Sign in and join';

@@ -3,12 +3,12 @@ import { type ReactElement, useState } from 'react';
 
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Avatar } from '@/components/ui/Avatar';
+import { ConfirmAction, type Question } from '@/components/ui/ConfirmAction';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { useDevice, useSession } from '@/hooks/store/useDevice';
 
 import { ChoiceDialog } from './ChoiceDialog';
-import { ConfirmAction, type Question } from './ConfirmAction';
 
 interface Props {
   group: Group;

@@ -1,6 +1,4 @@
 import {
-  activePlayers,
-  counted,
   type Game,
   type Group,
   inRosterOrder,
@@ -18,7 +16,7 @@ import { Button } from '@/components/ui/Button';
 import { ChipChooser } from '@/components/ui/ChipChooser';
 import { Dialog } from '@/components/ui/Dialog';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useAction } from '@/hooks/group/useAction';
+import { useAction } from '@/hooks/useAction';
 import { useLibrary } from '@/hooks/store/useDevice';
 import { useGroups } from '@/hooks/store/useGroups';
 import { showToast } from '@/services/toast';
@@ -94,7 +92,7 @@ export function MoveToGroupDialog({ game, onClose }: Props): ReactElement {
     <Button grow variant="action" label="New group" onPress={() => setIsCreating(true)} />
   );
   return (
-    <Dialog title="Add to a group" dirty={picks.size > 0} onClose={onClose} actions={action}>
+    <Dialog title="Put into a group" dirty={picks.size > 0} onClose={onClose} actions={action}>
       {!group && <AppText>A group keeps a roster and a shared history. Make one for this game.</AppText>}
       {!!move.error && <Banner tone="error" message={move.error} />}
       {group && groups.length > 1 && (
@@ -108,8 +106,7 @@ export function MoveToGroupDialog({ game, onClose }: Props): ReactElement {
       {group && (
         <AppText variant="small">
           Every member of {group.name} will see this game.
-          {matches.length > 0 &&
-            ` Check who is who among its ${counted(activePlayers(group.roster).length, 'player')}.`}
+          {matches.length > 0 && ' Check who is who on its roster.'}
         </AppText>
       )}
       <View>

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
-import { useAction } from '@/hooks/group/useAction';
+import { useAction } from '@/hooks/useAction';
 
 interface Props {
   title: string;
@@ -16,16 +16,18 @@ interface Props {
   onClose: () => void;
   /** More fields, under the name. */
   children?: ReactNode;
+  /** Set while those hold a change. */
+  dirty?: boolean;
 }
 
 export function NameDialog(props: Props): ReactElement {
-  const { title, label, initial = '', placeholder, submitLabel, onSubmit, onClose, children } = props;
+  const { title, label, initial = '', placeholder, submitLabel, onSubmit, onClose, children, dirty } = props;
   const [name, setName] = useState(initial);
   const save = useAction(onSubmit, onClose);
   return (
     <Dialog
       title={title}
-      dirty={name !== initial}
+      dirty={dirty || name !== initial}
       onClose={onClose}
       actions={
         <Button grow variant="action" label={submitLabel} busy={save.isBusy} onPress={() => save.run(name)} />

@@ -1,4 +1,4 @@
-import { createGroup } from '@game-night/core';
+import { createGroup, labelSchema } from '@game-night/core';
 import { type ReactElement, useState } from 'react';
 
 import { TextField } from '@/components/ui/TextField';
@@ -20,6 +20,7 @@ export function NewGroupDialog({ onCreated, onClose }: Props): ReactElement {
       label="Group name"
       placeholder="Friday Table"
       submitLabel="Create group"
+      dirty={ownName !== ''}
       onSubmit={(name) => onCreated(createGroup(library, name, ownName.trim() || undefined))}
       onClose={onClose}
     >
@@ -29,6 +30,7 @@ export function NewGroupDialog({ onCreated, onClose }: Props): ReactElement {
         autoCapitalize="words"
         autoCorrect={false}
         value={ownName}
+        error={labelSchema.safeParse(ownName).error?.issues[0]?.message}
         onChangeText={setOwnName}
       />
     </NameDialog>

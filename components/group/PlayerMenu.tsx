@@ -10,13 +10,13 @@ import {
 import { type ReactElement, useState } from 'react';
 
 import { ActionMenu } from '@/components/ui/ActionMenu';
+import { ConfirmAction } from '@/components/ui/ConfirmAction';
 import { IconButton } from '@/components/ui/IconButton';
 import { attempt } from '@/hooks/store/attempt';
 import { useLibrary } from '@/hooks/store/useDevice';
 import { showToast } from '@/services/toast';
 
 import { ChoiceDialog } from './ChoiceDialog';
-import { ConfirmAction } from './ConfirmAction';
 import { EditPlayerDialog } from './EditPlayerDialog';
 
 interface Props {

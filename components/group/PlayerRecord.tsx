@@ -1,5 +1,6 @@
 import {
   counted,
+  formatAveragePlace,
   formatNumber,
   type GameResult,
   type Group,
@@ -49,7 +50,7 @@ export function PlayerRecord({ group, player, results }: Props): ReactElement {
         figures={[
           ['Games', formatNumber(overall?.games ?? 0)],
           ['Wins', formatNumber(overall?.wins ?? 0)],
-          ['Average place', overall ? formatNumber(overall.averagePlace) : '–'],
+          ['Average place', overall ? formatAveragePlace(overall.averagePlace) : '–'],
         ]}
       />
       {rivalry && rivalry.games > 0 && (

@@ -1,16 +1,19 @@
-import { type Game, SIGN_IN_TO_SHARE } from '@game-night/core';
-import { useNavigation } from '@react-navigation/native';
+import { type Game, liveUrl } from '@game-night/core';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SignInPrompt } from '@/components/account/SignInPrompt';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { QrPicture } from '@/components/ui/QrPicture';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { space } from '@/constants/theme';
 import { useBroadcast } from '@/hooks/live/useBroadcast';
+import { useShareAddress } from '@/hooks/live/useShareAddress';
 import { useSession } from '@/hooks/store/useDevice';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { showToast } from '@/services/toast';
 
 import { LiveCodeCard } from './LiveCodeCard';
@@ -21,28 +24,14 @@ interface Props {
 }
 
 export function BroadcastDialog({ game, onClose }: Props): ReactElement {
-  const navigation = useNavigation();
   const { mode } = useSession();
-  const isLandscape = useIsLandscape();
+  const { origin } = useShareAddress();
   const { code, mayManage, start, stop, isKept, setKept } = useBroadcast(game);
 
   if (mode !== 'signedIn') {
-    const signIn = (): void => {
-      onClose();
-      navigation.navigate('SignIn');
-    };
-    return (
-      <Dialog
-        title="Broadcast"
-        onClose={onClose}
-        actions={<Button grow variant="action" label={SIGN_IN_TO_SHARE} onPress={signIn} />}
-      >
-        <AppText>
-          With an account, anyone you give the code to can follow this game on a phone or a TV. They need no
-          account and no app.
-        </AppText>
-      </Dialog>
-    );
+    const message =
+      'With an account, anyone you give the code to can follow this game on a phone or a TV. They need no account and no app.';
+    return <SignInPrompt title="Broadcast" message={message} onClose={onClose} />;
   }
 
   const onStopped = (): void => {
@@ -50,21 +39,23 @@ export function BroadcastDialog({ game, onClose }: Props): ReactElement {
     onClose();
   };
   const stopButton = mayManage && (code || stop.isPending) && (
-    <Button
-      grow
-      variant="destructive"
-      icon="stop-circle-outline"
-      label="Stop"
-      busy={stop.isPending}
-      onPress={() => stop.mutate(undefined, { onSuccess: onStopped })}
-    />
+    <View style={styles.stop}>
+      {stop.error && <Banner tone="error" message={`Still live. ${stop.error.message}`} />}
+      <Button
+        variant="destructive"
+        icon="stop-circle-outline"
+        label="Stop"
+        busy={stop.isPending}
+        onPress={() => stop.mutate(undefined, { onSuccess: onStopped })}
+      />
+    </View>
   );
   const isStarting = start.isIdle || start.isPending;
 
-  // In a short window, a button that stays in view would cover the QR code.
+  const picture = code && <QrPicture link={liveUrl(origin, code)} label="QR code for the live page" />;
+
   return (
-    <Dialog title="Broadcast" onClose={onClose} actions={!isLandscape && stopButton}>
-      {stop.error && <Banner tone="error" message={`Still live. ${stop.error.message}`} />}
+    <Dialog title="Broadcast" onClose={onClose} picture={picture} actions={stopButton}>
       {code && start.error && !stop.error && (
         <Banner
           tone="warning"
@@ -80,7 +71,7 @@ export function BroadcastDialog({ game, onClose }: Props): ReactElement {
           onChange={setKept}
         />
       )}
-      {isLandscape && stopButton}
+
       {!code && !mayManage && <AppText>This game is not live. Its scorekeeper can broadcast it.</AppText>}
       {!code && mayManage && isStarting && <LoadingState />}
       {!code && mayManage && !isStarting && stop.isIdle && (
@@ -93,3 +84,7 @@ export function BroadcastDialog({ game, onClose }: Props): ReactElement {
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  stop: { flex: 1, gap: space.sm },
+});

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
-import { QrCard } from '@/components/ui/QrCard';
+import { ShareLink } from '@/components/ui/ShareLink';
 import { space } from '@/constants/theme';
 import { useShareAddress } from '@/hooks/live/useShareAddress';
 
@@ -13,7 +13,7 @@ interface Props {
   gameName: string;
 }
 
-/** The three ways to pass a broadcast on: its code, a QR code and a link. */
+/** A broadcast's code, to read out, and its link, to send. */
 export function LiveCodeCard({ code, gameName }: Props): ReactElement {
   const { origin, note } = useShareAddress();
   return (
@@ -30,11 +30,7 @@ export function LiveCodeCard({ code, gameName }: Props): ReactElement {
       >
         {code}
       </AppText>
-      <QrCard
-        link={liveUrl(origin, code)}
-        label="QR code for the live page"
-        message={`Follow ${gameName} live:`}
-      />
+      <ShareLink link={liveUrl(origin, code)} message={`Follow ${gameName} live:`} />
       {note && <Banner icon="wifi-outline" message={note} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { counted, type GameResult, rankedStandings } from '@game-night/core';
+import { counted, formatAveragePlace, type GameResult, rankedStandings } from '@game-night/core';
 import { type ReactElement, useMemo } from 'react';
 
 import { PlacingRow } from '@/components/game/PlacingRow';
@@ -12,7 +12,7 @@ export function StandingsList({ results }: { results: readonly GameResult[] }): 
         <PlacingRow
           key={key}
           line={{ name, color, place, total: wins }}
-          note={`${counted(wins, 'win')} in ${counted(games, 'game')} · average place ${averagePlace.toFixed(2).replace(/0$/, '')}`}
+          note={`${counted(wins, 'win')} in ${counted(games, 'game')} · average place ${formatAveragePlace(averagePlace)}`}
         />
       ))}
     </>

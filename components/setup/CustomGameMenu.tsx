@@ -3,9 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { ActionMenu } from '@/components/ui/ActionMenu';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmAction } from '@/components/ui/ConfirmAction';
 import { useTypeHomes } from '@/hooks/setup/useGameTypes';
-import { attempt } from '@/hooks/store/attempt';
 import { useLibrary } from '@/hooks/store/useDevice';
 
 interface Props {
@@ -44,16 +43,13 @@ export function CustomGameMenu({ type, groupId, onClose }: Props): ReactElement 
         />
       )}
       {doomed && (
-        <ConfirmDialog
+        <ConfirmAction
           title={`Delete ${doomed.name}?`}
           message={`It will no longer be listed in ${listed(homeNames)}. Games already played stay in history.`}
           confirmLabel="Delete"
           destructive
           onClose={() => setDoomed(undefined)}
-          onConfirm={() => {
-            attempt(() => deleteCustomGame(library, doomed));
-            setDoomed(undefined);
-          }}
+          act={() => deleteCustomGame(library, doomed)}
         />
       )}
     </>

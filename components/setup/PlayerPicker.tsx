@@ -1,4 +1,10 @@
-import { describeLineup, type Lineup, nameKey, withPlayerToggled } from '@game-night/core';
+import {
+  activePlayers,
+  describeLineup,
+  type Lineup,
+  matchingName,
+  withPlayerToggled,
+} from '@game-night/core';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,11 +27,11 @@ const FIRST_PLAYERS = 16;
 export function PlayerPicker({ draft, lastTable }: Props): ReactElement {
   const { lineup, roster, change, typed } = draft;
   const [showsAll, setShowsAll] = useState(false);
-  const active = roster?.players.filter(({ retired }) => !retired) ?? [];
+  const active = roster ? activePlayers(roster) : [];
   const isLong = active.length > FIRST_PLAYERS;
   // In a long roster the name field doubles as its search.
-  const search = isLong ? nameKey(typed) : '';
-  const matches = active.filter(({ name }) => nameKey(name).includes(search));
+  const search = isLong ? typed.trim() : '';
+  const matches = matchingName(active, search);
   const shown = showsAll ? matches : matches.slice(0, FIRST_PLAYERS);
 
   return (

@@ -25,6 +25,12 @@ const ROWS: CalculatorKey[][] = [
   ['clear', '='],
 ];
 
+/** A phone on its side has the height for three rows. */
+const WIDE_ROWS: CalculatorKey[][] = [
+  ['7', '8', '9', '÷', '×', 'delete'],
+  ['4', '5', '6', '−', '+', 'clear'],
+  ['1', '2', '3', '0', '.', '='],
+];
 const SPOKEN: Partial<Record<CalculatorKey, string>> = {
   '÷': 'Divide',
   '×': 'Times',
@@ -71,7 +77,7 @@ export function CalculatorTool({ active }: Props): ReactElement {
         </AppText>
       </View>
       <View style={[styles.keys, landscape && styles.keysBeside]}>
-        {ROWS.map((row) => (
+        {(landscape ? WIDE_ROWS : ROWS).map((row) => (
           <Row key={row[0]}>
             {row.map((key) => (
               <Touchable
@@ -101,7 +107,7 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', gap: space.edge },
   displayBeside: { flex: 1, justifyContent: 'center' },
   keys: { gap: space.sm },
-  keysBeside: { flex: 1 },
+  keysBeside: { flex: 2 },
   right: { textAlign: 'right' },
   key: {
     flex: 1,

@@ -4,18 +4,11 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipChooser } from '@/components/ui/ChipChooser';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmAction, type Question } from '@/components/ui/ConfirmAction';
 import { Row } from '@/components/ui/Row';
 import { useQuickScore } from '@/hooks/toolbox/useQuickScore';
 
 import { CounterCard } from './CounterCard';
-
-interface Question {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  act: () => void;
-}
 
 const STEPS = [1, 5, 10, 100].map((value) => ({ value, label: String(value) }));
 
@@ -74,19 +67,7 @@ export function QuickScoreTool(): ReactElement {
           />
         </Row>
       </Card>
-      {question && (
-        <ConfirmDialog
-          destructive
-          title={question.title}
-          message={question.message}
-          confirmLabel={question.confirmLabel}
-          onConfirm={() => {
-            question.act();
-            setQuestion(undefined);
-          }}
-          onClose={() => setQuestion(undefined)}
-        />
-      )}
+      {question && <ConfirmAction destructive {...question} onClose={() => setQuestion(undefined)} />}
     </>
   );
 }

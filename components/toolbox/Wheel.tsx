@@ -11,9 +11,9 @@ interface Props {
   /** At least two. The first slice starts at the top, and the rest follow clockwise. */
   names: readonly string[];
   degrees: Animated.Value;
+  radius: number;
 }
 
-const RADIUS = 115;
 const HUB = 16;
 const LABEL_HEIGHT = 20;
 /** With more slices than this a name no longer fits on one. */
@@ -23,12 +23,13 @@ function rimPoint(turns: number): string {
   return `${Math.sin(turns * 2 * Math.PI)} ${-Math.cos(turns * 2 * Math.PI)}`;
 }
 
-export function Wheel({ names, degrees }: Props): ReactElement {
+export function Wheel({ names, degrees, radius }: Props): ReactElement {
   const rotate = degrees.interpolate({ inputRange: [0, 360], outputRange: ['0deg', '360deg'] });
   const count = names.length;
+  const spoke = { top: radius - LABEL_HEIGHT / 2, width: radius * 2, paddingLeft: radius + HUB + space.sm };
   return (
     <View aria-hidden style={styles.frame}>
-      <Animated.View style={[styles.wheel, { transform: [{ rotate }] }]}>
+      <Animated.View style={{ width: radius * 2, height: radius * 2, transform: [{ rotate }] }}>
         <Svg width="100%" height="100%" viewBox="-1 -1 2 2">
           {names.map((_, index) => (
             <Path
@@ -39,13 +40,17 @@ export function Wheel({ names, degrees }: Props): ReactElement {
               strokeWidth={0.01}
             />
           ))}
-          <Circle r={HUB / RADIUS} fill={colors.night} />
+          <Circle r={HUB / radius} fill={colors.night} />
         </Svg>
         {count <= MOST_LABELS &&
           names.map((name, index) => (
             <View
               key={index}
-              style={[styles.spoke, { transform: [{ rotate: `${((index + 0.5) * 360) / count - 90}deg` }] }]}
+              style={[
+                styles.spoke,
+                spoke,
+                { transform: [{ rotate: `${((index + 0.5) * 360) / count - 90}deg` }] },
+              ]}
             >
               <AppText
                 variant="label"
@@ -68,15 +73,14 @@ export function Wheel({ names, degrees }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', paddingTop: space.lg, overflow: 'hidden' },
-  wheel: { width: RADIUS * 2, height: RADIUS * 2 },
+
   pointer: { position: 'absolute', top: -space.sm },
   spoke: {
     position: 'absolute',
-    top: RADIUS - LABEL_HEIGHT / 2,
-    width: RADIUS * 2,
+
     height: LABEL_HEIGHT,
     justifyContent: 'center',
-    paddingLeft: RADIUS + HUB * 2,
+
     paddingRight: space.gutter,
   },
   name: { textAlign: 'right' },

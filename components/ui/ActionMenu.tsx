@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
   words: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, size, space } from '@/constants/theme';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 import { AppText } from './AppText';
 import { afterDialogCloses, noteDialogClosed } from './dialogTurn';
@@ -24,6 +25,8 @@ interface Props {
   title: string;
   onClose: () => void;
   children?: ReactNode;
+  /** Leads the content. In landscape it stands beside the rest, so that all of it stays in view. */
+  picture?: ReactNode;
   /** Buttons that stay in view below the scrolling content. */
   actions?: ReactNode;
   /** Set while the dialog holds typed text, so that a stray tap outside does not lose it. */
@@ -37,10 +40,12 @@ export function Dialog({
   title,
   onClose,
   children,
+  picture,
   actions,
   dirty,
 }: Props): ReactElement | null {
   const insets = useSafeAreaInsets();
+  const isBeside = useIsLandscape() && !!picture;
   const [hasTurn, setHasTurn] = useState(false);
 
   useLayoutEffect(() => {
@@ -65,24 +70,28 @@ export function Dialog({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View onAccessibilityEscape={onClose} style={[styles.panel, margins]}>
-          <Row style={styles.top}>
-            <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, !!actions && styles.aboveActions]}
-          >
-            {children}
-          </ScrollView>
-          {!!actions && (
-            <Row wrap style={styles.actions}>
-              {actions}
+        <View onAccessibilityEscape={onClose} style={[styles.panel, margins, isBeside && styles.widePanel]}>
+          {isBeside && <View style={styles.picture}>{picture}</View>}
+          <View style={isBeside ? styles.besidePicture : styles.body}>
+            <Row style={styles.top}>
+              <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" onPress={onClose} />
             </Row>
-          )}
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, !!actions && styles.aboveActions]}
+            >
+              {!isBeside && picture}
+              {children}
+            </ScrollView>
+            {!!actions && (
+              <Row wrap style={styles.actions}>
+                {actions}
+              </Row>
+            )}
+          </View>
         </View>
         {/* After the panel, since a browser puts the focus on the first thing in a dialog. */}
         <Pressable
@@ -116,6 +125,10 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.dialog,
   },
+  widePanel: { maxWidth: size.contentWidth, flexDirection: 'row' },
+  picture: { justifyContent: 'center', padding: space.lg, paddingRight: 0 },
+  body: { flexShrink: 1 },
+  besidePicture: { flex: 1 },
   top: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.xs },
   title: { flex: 1, paddingVertical: space.sm },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xs },

@@ -1,9 +1,9 @@
 import { type InviteLink, readInvite, type RouteReply } from '@game-night/core';
 import { useNavigation } from '@react-navigation/native';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { serverInfoQuery } from '@/hooks/live/useShareAddress';
+import { useOtherServer } from '@/hooks/live/useShareAddress';
 import { useDevice } from '@/hooks/store/useDevice';
 
 import { useAddress } from './useAddress';
@@ -30,17 +30,14 @@ export function useInvitePreview(
   invite: InviteLink,
 ): UseQueryResult<InvitePreview | { otherServer: string }> {
   const device = useDevice();
-  const queries = useQueryClient();
+  const otherServerOf = useOtherServer();
   const { groupId: id, inviteToken, origin } = invite;
   return useQuery({
     queryKey: ['invite', device.server, origin, id, inviteToken],
     gcTime: 0,
     async queryFn() {
-      if (origin !== undefined && origin !== device.server) {
-        // The same server may go by another address in its links, such as its Wi-Fi one.
-        const own = await queries.fetchQuery(serverInfoQuery(device)).catch(() => undefined);
-        if (origin !== own?.shareUrl) return { otherServer: origin };
-      }
+      const otherServer = await otherServerOf(origin);
+      if (otherServer) return { otherServer };
       return device.callOpen()('previewInvite', { params: { id }, body: { inviteToken } });
     },
   });

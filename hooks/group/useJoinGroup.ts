@@ -5,7 +5,7 @@ import { useCallback, useRef } from 'react';
 import { useDevice } from '@/hooks/store/useDevice';
 import { useLatest } from '@/hooks/useLatest';
 
-import { type Action, useAction } from './useAction';
+import { type Action, useAction } from '../useAction';
 
 /** Opens a group over the Groups tab, so that Back does not lead through the invite again. */
 export function useEnterGroup(): (groupId: string) => void {

@@ -1,5 +1,5 @@
 import type { Device, RouteReply } from '@game-night/core';
-import { queryOptions, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 
 import { useDevice, useSession } from '@/hooks/store/useDevice';
 
@@ -18,11 +18,22 @@ const REACH_NOTES: Record<ServerInfo['reach'], string | undefined> = {
   computer: 'This link works only on this computer. Start the server with --lan to open it to your Wi-Fi.',
 };
 
-export function serverInfoQuery(device: Device): UseQueryOptions<ServerInfo, Error, ServerInfo, string[]> {
+function serverInfoQuery(device: Device): UseQueryOptions<ServerInfo, Error, ServerInfo, string[]> {
   return queryOptions({
     queryKey: ['serverInfo', device.server],
     queryFn: () => device.callOpen()('serverInfo', {}),
   });
+}
+
+/** Gives a link's origin back unless it is the device's own server, which may go by its Wi-Fi address in links. */
+export function useOtherServer(): (origin: string | undefined) => Promise<string | undefined> {
+  const device = useDevice();
+  const queries = useQueryClient();
+  return async (origin) => {
+    if (origin === undefined || origin === device.server) return undefined;
+    const own = await queries.fetchQuery(serverInfoQuery(device)).catch(() => undefined);
+    return origin === own?.shareUrl ? undefined : origin;
+  };
 }
 
 /** Until the server has said how others reach it, this is the address that the device itself uses. */

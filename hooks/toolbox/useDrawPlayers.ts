@@ -1,3 +1,4 @@
+import { activePlayers } from '@game-night/core';
 import { useState } from 'react';
 
 import { useGroups } from '../store/useGroups';
@@ -28,7 +29,7 @@ export function useDrawPlayers(initialNames?: readonly string[], groupId?: strin
     .map(({ group }) => ({
       groupId: group.id,
       groupName: group.name,
-      names: group.roster.players.filter(({ retired }) => !retired).map(({ name }) => name),
+      names: activePlayers(group.roster).map(({ name }) => name),
     }))
     .filter(({ names }) => names.length > 0);
   const rosterNames = rosters.find((roster) => roster.groupId === groupId)?.names ?? [];

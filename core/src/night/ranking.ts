@@ -14,6 +14,11 @@ export function rankedStandings(results: readonly GameResult[]): RankedStanding[
   }));
 }
 
+/** "1.67", "3.0". Two decimals, since it breaks ties. */
+export function formatAveragePlace(place: number): string {
+  return place.toFixed(2).replace(/0$/, '');
+}
+
 /** "Ana wins the night". Undefined while nobody has a result. */
 export function describeNightWinners(results: readonly GameResult[]): string | undefined {
   const names = rankedStandings(results).flatMap(({ place, person }) => (place === 1 ? [person.name] : []));

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
-import { colors, radius, size, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { copyText } from '@/services/clipboard';
 import { shareText } from '@/services/share';
 
@@ -12,18 +11,13 @@ import { Row } from './Row';
 
 interface Props {
   link: string;
-  /** What a screen reader says of the picture: "QR code for the invite". */
-  label: string;
   /** Sent before the link: "Follow Hearts live". */
-  message?: string;
+  message: string;
 }
 
-export function QrCard({ link, label, message }: Props): ReactElement {
+export function ShareLink({ link, message }: Props): ReactElement {
   return (
     <View style={styles.card}>
-      <View accessible role="img" aria-label={label} style={styles.code}>
-        <QRCode value={link} size={size.qr} color={colors.night} backgroundColor={colors.white} />
-      </View>
       <AppText selectable variant="caption" center numberOfLines={2} style={styles.link}>
         {link}
       </AppText>
@@ -41,7 +35,7 @@ export function QrCard({ link, label, message }: Props): ReactElement {
           variant="action"
           icon="share-outline"
           label="Send link"
-          onPress={() => shareText(message ? `${message} ${link}` : link)}
+          onPress={() => shareText(`${message} ${link}`)}
         />
       </Row>
     </View>
@@ -50,11 +44,5 @@ export function QrCard({ link, label, message }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
-  code: {
-    alignSelf: 'center',
-    padding: space.edge,
-    borderRadius: radius.card,
-    backgroundColor: colors.white,
-  },
   link: { maxWidth: '100%' },
 });

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { useAction } from '@/hooks/group/useAction';
+import { ConfirmDialog } from './ConfirmDialog';
+import { useAction } from '@/hooks/useAction';
 
 export interface Question {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   destructive?: boolean;
   act: () => unknown;
 }
