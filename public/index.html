@@ -13,6 +13,8 @@
       body,
       #root {
         height: 100%;
+        /* A thumb that slides on the keypad must not leave or reload the game. */
+        overscroll-behavior: none;
       }
       body {
         overflow: hidden;

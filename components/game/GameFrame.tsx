@@ -13,13 +13,13 @@ import { TopBar } from '@/components/ui/TopBar';
 import { size, space } from '@/constants/theme';
 import { type BoardGuard, BoardGuardContext } from '@/hooks/game/boardGuard';
 import { useGameSounds } from '@/hooks/game/useGameSounds';
-import { useGameTable } from '@/hooks/game/useGameTable';
+import { type GameTable, useGameTable } from '@/hooks/game/useGameTable';
+import { useLibrary } from '@/hooks/store/useDevice';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
-import { useLatest } from '@/hooks/useLatest';
 import { useStayAwake } from '@/hooks/useStayAwake';
 
-import { AfterPaint } from './AfterPaint';
 import { ColumnDialog } from './ColumnDialog';
+import { CurrentTable } from './CurrentTable';
 import { GameActions } from './GameActions';
 import { GameChips } from './GameChips';
 import { type GameDialog, GameDialogs } from './GameDialogs';
@@ -42,7 +42,7 @@ export function GameFrame({ game, sync }: Props): ReactElement {
   const isLandscape = useIsLandscape();
   const { width, height } = useWindowDimensions();
   const guard = useRef<BoardGuard>(null);
-  const latest = useLatest(game);
+  const library = useLibrary();
   const [dialog, setDialog] = useState<GameDialog>();
   const [editedId, setEditedId] = useState<string>();
   useStayAwake(game.status !== 'finished');
@@ -53,7 +53,6 @@ export function GameFrame({ game, sync }: Props): ReactElement {
   // The scorecard's keypad runs to the edges of the screen.
   const isBare = isScorecard(game);
   const isCramped = table.canScore && !isLandscape && height < ROOM_FOR_TITLE;
-  const edited = game.columns.find(({ id }) => id === editedId);
 
   function guarded(action: keyof BoardGuard, proceed: () => void): void {
     if (guard.current) guard.current[action](proceed);
@@ -62,7 +61,7 @@ export function GameFrame({ game, sync }: Props): ReactElement {
 
   function undo(): void {
     // The button may have been drawn before the latest entry.
-    const target = latest.current.undoTarget;
+    const target = library.games.log(game.id).view.get().game?.undoTarget;
     if (target) guarded('undo', () => table.play({ kind: 'undo', target }));
   }
 
@@ -77,7 +76,7 @@ export function GameFrame({ game, sync }: Props): ReactElement {
   );
   const menu = <IconButton icon="ellipsis-horizontal" label="Game menu" onPress={() => setDialog('menu')} />;
   const header = (
-    <AfterPaint>
+    <>
       {!isFullscreen && (
         <TopBar
           title={isCramped ? undefined : game.name}
@@ -98,37 +97,49 @@ export function GameFrame({ game, sync }: Props): ReactElement {
         <SyncProblems logId={game.id} sync={sync} describe={(entry) => describeEntry(game, entry)} />
         <GameStanding table={table} isBrief={isFullscreen} onOpen={setDialog} />
       </ScrollView>
-    </AfterPaint>
+    </>
   );
   const actions = (
-    <AfterPaint>
-      <GameActions table={table} onUndo={undo} onFinish={finish} onOpen={setDialog}>
-        {isFullscreen && (
-          <>
-            <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
-            {menu}
-          </>
-        )}
-      </GameActions>
-    </AfterPaint>
+    <GameActions table={table} onUndo={undo} onFinish={finish} onOpen={setDialog}>
+      {isFullscreen && (
+        <>
+          <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
+          {menu}
+        </>
+      )}
+    </GameActions>
   );
+
+  const boardOf = (now: GameTable): ReactElement => (
+    <Board
+      // The registry pairs each board with the rules that make its detail.
+      game={now.game as Game<never>}
+      columns={now.columns}
+      myColumnId={now.myColumnId}
+      canScore={now.canScore}
+      play={now.play}
+      onColumnPress={setEditedId}
+      actions={actions}
+    />
+  );
+
+  function dialogsOf(now: GameTable): ReactElement {
+    const edited = now.game.columns.find(({ id }) => id === editedId);
+    return (
+      <>
+        {edited && <ColumnDialog game={now.game} column={edited} onClose={() => setEditedId(undefined)} />}
+        <GameDialogs table={now} open={dialog} onOpen={setDialog} />
+      </>
+    );
+  }
 
   return (
     <Screen header={header} wide={isBare || isFullscreen} bare={isBare} flushBottom={isBare}>
       <BoardGuardContext value={guard}>
-        <Board
-          // The registry pairs each board with the rules that make its detail.
-          game={game as Game<never>}
-          columns={table.columns}
-          myColumnId={table.myColumnId}
-          canScore={table.canScore}
-          play={table.play}
-          onColumnPress={setEditedId}
-          actions={actions}
-        />
+        {/* The scorecard's cells and totals watch the game one by one. */}
+        {isBare ? boardOf(table) : <CurrentTable game={game}>{boardOf}</CurrentTable>}
       </BoardGuardContext>
-      {edited && <ColumnDialog game={game} column={edited} onClose={() => setEditedId(undefined)} />}
-      <GameDialogs table={table} open={dialog} onOpen={setDialog} />
+      {(dialog || editedId) && <CurrentTable game={game}>{dialogsOf}</CurrentTable>}
     </Screen>
   );
 }

@@ -8,21 +8,20 @@ import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useConnection } from '@/hooks/store/useConnection';
 import { useLibrary } from '@/hooks/store/useDevice';
-import { useGame } from '@/hooks/store/useGame';
 import { showToast } from '@/services/toast';
 
 interface Props {
   gameId: string;
-  children: (game: Game, view: GameView) => ReactElement;
+  view: GameView;
+  children: (game: Game) => ReactElement;
 }
 
 /** Shows a game once this device has it, and until then says why not. */
-export function GameLoader({ gameId, children }: Props): ReactElement {
+export function GameLoader({ gameId, view, children }: Props): ReactElement {
   const navigation = useNavigation();
   const library = useLibrary();
-  const view = useGame(gameId);
   const connection = useConnection();
-  if (view.game) return children(view.game, view);
+  if (view.game) return children(view.game);
 
   const { phase, parkedBecause, replacedBy } = view;
   const home = { label: 'Go to Home', onPress: () => navigation.reset({ routes: [{ name: 'Tabs' }] }) };

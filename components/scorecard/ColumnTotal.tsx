@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { colors, fontSize, space } from '@/constants/theme';
+import type { ScoreEntry } from '@/hooks/game/ScoreEntry';
 
-import { ScoreText } from './ScoreText';
+import { TotalFigure } from './TotalFigure';
 
 interface Props {
+  entry: ScoreEntry;
+  id: string;
   name: string;
   total: number;
   place: number | null;
@@ -18,7 +21,7 @@ interface Props {
 }
 
 export const ColumnTotal = memo(function ColumnTotal(props: Props): ReactElement {
-  const { name, total, place, isSpare, isLeading, width, scale } = props;
+  const { entry, id, name, total, place, isSpare, isLeading, width, scale } = props;
   const placing = isSpare ? '' : place === null ? 'unplaced' : ordinal(place);
   return (
     <View
@@ -27,8 +30,9 @@ export const ColumnTotal = memo(function ColumnTotal(props: Props): ReactElement
       aria-label={`${name}: total ${total}${placing && `, ${placing}`}`}
       style={[styles.total, { width }]}
     >
-      <ScoreText
-        text={String(total)}
+      <TotalFigure
+        entry={entry}
+        columnId={id}
         width={width - space.gutter}
         most={fontSize.title * scale}
         color={isLeading ? colors.gold : undefined}

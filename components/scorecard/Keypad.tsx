@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { TapKey } from '@/components/ui/TapKey';
 import { colors, radius, space } from '@/constants/theme';
-import type { ScoreControls } from '@/hooks/game/useScoreEntry';
+import type { ScoreEntry } from '@/hooks/game/ScoreEntry';
+import { useWatchedPart } from '@/hooks/store/useWatched';
 
 interface Props {
-  controls: ScoreControls;
+  entry: ScoreEntry;
   keyHeight: number;
-  disabled: boolean;
 }
 
 const ROWS: ScoreKey[][] = [
@@ -26,19 +26,18 @@ const SIGNS = new Map<ScoreKey, { label: string; icon: IconName }>([
   ['+', { label: 'Plus', icon: 'add' }],
 ]);
 
-/** A browser waits 50 ms to see whether a touch is a scroll, and so may still be dimming a key as it lifts. */
-const AT_ONCE: object = { delayPressIn: 0 };
+export const Keypad = memo(function Keypad({ entry, keyHeight }: Props): ReactElement {
+  const disabled = useWatchedPart(entry.place, ({ cursor }) => !cursor);
 
-export const Keypad = memo(function Keypad({ controls, keyHeight, disabled }: Props): ReactElement {
   function keyFor(key: ScoreKey): ReactElement {
     const sign = SIGNS.get(key);
     return (
-      <Touchable
+      <TapKey
         key={key}
-        {...AT_ONCE}
+
         aria-label={sign?.label}
         disabled={disabled}
-        onPress={() => controls.press(key)}
+        onPress={() => entry.press(key)}
         style={styles.key}
       >
         {sign ? (
@@ -48,7 +47,7 @@ export const Keypad = memo(function Keypad({ controls, keyHeight, disabled }: Pr
             {key}
           </AppText>
         )}
-      </Touchable>
+      </TapKey>
     );
   }
 
@@ -62,11 +61,11 @@ export const Keypad = memo(function Keypad({ controls, keyHeight, disabled }: Pr
       ))}
       <View style={row}>
         {keyFor('0')}
-        <Touchable {...AT_ONCE} disabled={disabled} onPress={controls.next} style={[styles.key, styles.next]}>
+        <TapKey disabled={disabled} onPress={() => entry.next()} style={[styles.key, styles.next]}>
           <AppText variant="strong" maxFontSizeMultiplier={1.6}>
             Next
           </AppText>
-        </Touchable>
+        </TapKey>
       </View>
     </View>
   );

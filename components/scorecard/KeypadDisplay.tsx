@@ -1,28 +1,39 @@
-import { formatNumber, LIMITS, typedScore } from '@game-night/core';
-import type { ReactElement } from 'react';
+import { formatNumber, LIMITS, roundCaption, typedScore } from '@game-night/core';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { colors, fontSize, size, space } from '@/constants/theme';
-import type { ScoreControls } from '@/hooks/game/useScoreEntry';
-import { useWatched } from '@/hooks/store/useWatched';
+import { colors, size, space } from '@/constants/theme';
+import type { EntryState, ScoreEntry } from '@/hooks/game/ScoreEntry';
+import { useWatchedPart } from '@/hooks/store/useWatched';
+
+import { EntryText } from './EntryText';
+import { TypedSum } from './TypedSum';
 
 interface Props {
-  controls: ScoreControls;
-  /** Whose score this is; absent while no cell is selected. */
-  target: { name: string; round: string; saved: number | undefined } | undefined;
+  entry: ScoreEntry;
   onHide: (() => void) | undefined;
 }
 
-/** The end of a long sum is the part being typed. */
-const SHOWN_CHARACTERS = 12;
+function nameOf({ game, cursor }: EntryState): string {
+  return game.columns.find(({ id }) => id === cursor?.columnId)?.name ?? 'Tap a cell to change it';
+}
 
-export function KeypadDisplay({ controls, target, onHide }: Props): ReactElement {
-  const typed = useWatched(controls.typed.current)?.text;
-  const text = typed ?? String(target?.saved ?? '');
-  const isTooLarge = Math.abs(typedScore(text) ?? 0) > LIMITS.score;
+function roundOf({ game, cursor }: EntryState): string {
+  if (!cursor) return '';
+  const caption = roundCaption(game.type, cursor.round);
+  return `\u00a0· round ${cursor.round}${caption ? ` · ${caption}` : ''}`;
+}
+
+function isPastLimit({ typed }: EntryState): boolean {
+  return Math.abs(typedScore(typed ?? '') ?? 0) > LIMITS.score;
+}
+
+export const KeypadDisplay = memo(function KeypadDisplay({ entry, onHide }: Props): ReactElement {
+  const isTooLarge = useWatchedPart(entry.state, isPastLimit);
+  const isClearable = useWatchedPart(entry.state, ({ saved }) => saved !== undefined);
   return (
     <Row gap={0} style={[styles.display, !onHide && styles.inset]}>
       {onHide && <IconButton icon="chevron-down" label="Hide keypad" onPress={onHide} />}
@@ -32,29 +43,17 @@ export function KeypadDisplay({ controls, target, onHide }: Props): ReactElement
         </AppText>
       ) : (
         <Row gap={0} style={styles.words}>
-          <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
-            {target?.name ?? 'Tap a cell to change it'}
-          </AppText>
-          <AppText variant="small" muted numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.round}>
-            {target && `\u00a0· ${target.round}`}
-          </AppText>
+          <EntryText entry={entry} textOf={nameOf} variant="label" style={styles.name} />
+          <EntryText entry={entry} textOf={roundOf} variant="small" muted style={styles.round} />
         </Row>
       )}
-      <AppText
-        aria-live="polite"
-        variant="score"
-        muted={typed === undefined}
-        maxFontSizeMultiplier={1.4}
-        style={styles.sum}
-      >
-        {text.length > SHOWN_CHARACTERS ? `…${text.slice(1 - SHOWN_CHARACTERS)}` : text}
-      </AppText>
-      {target?.saved !== undefined && (
-        <IconButton icon="close-circle-outline" label="Clear score" onPress={() => controls.press('clear')} />
+      <TypedSum entry={entry} />
+      {isClearable && (
+        <IconButton icon="close-circle-outline" label="Clear score" onPress={() => entry.press('clear')} />
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   display: { minHeight: size.touch },
@@ -62,5 +61,4 @@ const styles = StyleSheet.create({
   words: { flex: 1, overflow: 'hidden' },
   name: { flexShrink: 1 },
   round: { flexShrink: 0, maxWidth: '70%' },
-  sum: { fontSize: fontSize.heading, paddingHorizontal: space.sm },
 });

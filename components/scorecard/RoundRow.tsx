@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
-import type { TypedScore } from '@/hooks/game/typedScore';
+import type { ScoreEntry } from '@/hooks/game/ScoreEntry';
 
 import { ScoreCell } from './ScoreCell';
 
@@ -11,7 +11,6 @@ import { ScoreCell } from './ScoreCell';
 export interface Lane {
   id: string;
   name: string;
-  color: string;
 }
 
 interface Props {
@@ -22,7 +21,7 @@ interface Props {
   /** The ids of its flagged columns, joined by spaces so that an unchanged list compares equal. */
   flagged: string;
   selectedId: string | undefined;
-  typed: TypedScore;
+  entry: ScoreEntry;
   top: number;
   left: number;
   height: number;
@@ -38,7 +37,7 @@ export const RoundRow = memo(function RoundRow(props: Props): ReactElement {
     lanes,
     flagged,
     selectedId,
-    typed,
+    entry,
     top,
     left,
     height,
@@ -49,16 +48,15 @@ export const RoundRow = memo(function RoundRow(props: Props): ReactElement {
   const flaggedIds = flagged.split(' ');
   return (
     <View style={[styles.row, { top, height, paddingLeft: left }]}>
-      {lanes.map(({ id, name, color }) => (
+      {lanes.map(({ id, name }) => (
         <ScoreCell
           key={id}
           columnId={id}
           round={round}
           name={name}
-          color={color}
           value={scores?.cells.get(id)?.value}
           isFlagged={flaggedIds.includes(id)}
-          typed={id === selectedId ? typed : undefined}
+          entry={id === selectedId ? entry : undefined}
           width={columnWidth}
           scale={scale}
           onPress={onCellPress}

@@ -3,20 +3,19 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { TapKey } from '@/components/ui/TapKey';
 import { colors, fontSize, space } from '@/constants/theme';
-import type { TypedScore } from '@/hooks/game/typedScore';
+import type { ScoreEntry } from '@/hooks/game/ScoreEntry';
 
 import { ScoreText } from './ScoreText';
 import { SelectedScore } from './SelectedScore';
 
 interface Props extends CellRef {
   name: string;
-  color: string;
   value: number | undefined;
   isFlagged: boolean;
   /** Given to the selected cell alone. */
-  typed: TypedScore | undefined;
+  entry: ScoreEntry | undefined;
   width: number;
   scale: number;
   /** Absent on a card that only shows. */
@@ -24,13 +23,13 @@ interface Props extends CellRef {
 }
 
 export const ScoreCell = memo(function ScoreCell(props: Props): ReactElement {
-  const { columnId, round, name, color, value, isFlagged, typed, width, scale, onPress } = props;
+  const { columnId, round, name, value, isFlagged, entry, width, scale, onPress } = props;
   const label = `${name}, round ${round}: ${value ?? 'blank'}${isFlagged ? ', doubtful' : ''}`;
   const room = { width: width - space.sm, most: fontSize.body * scale };
   const content = (
     <>
-      {typed ? (
-        <SelectedScore typed={typed} saved={value} color={color} {...room} />
+      {entry ? (
+        <SelectedScore entry={entry} cell={{ columnId, round }} {...room} />
       ) : (
         <ScoreText
           text={String(value ?? '·')}
@@ -53,13 +52,13 @@ export const ScoreCell = memo(function ScoreCell(props: Props): ReactElement {
     );
   }
   return (
-    <Touchable
-      aria-label={typed ? `${label}, selected` : label}
+    <TapKey
+      aria-label={entry ? `${label}, selected` : label}
       onPress={() => onPress({ columnId, round }, isFlagged)}
       style={[styles.cell, { width }]}
     >
       {content}
-    </Touchable>
+    </TapKey>
   );
 });
 

@@ -14,12 +14,13 @@ import {
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors, radius } from '@/constants/theme';
-import type { TypedScore } from '@/hooks/game/typedScore';
+import type { ScoreEntry } from '@/hooks/game/ScoreEntry';
 import { useScrollWindow } from '@/hooks/game/useScrollWindow';
 import { useLatest } from '@/hooks/useLatest';
 
 import { ColumnHeader } from './ColumnHeader';
 import { ColumnTotal } from './ColumnTotal';
+import { CursorRing } from './CursorRing';
 import { gridMetrics, washOf } from './metrics';
 import { RoundLabels } from './RoundLabels';
 import { type Lane, RoundRow } from './RoundRow';
@@ -30,7 +31,7 @@ interface Props {
   columns: readonly Column[];
   myColumnId: string | undefined;
   cursor: CellRef | undefined;
-  typed: TypedScore;
+  entry: ScoreEntry;
   doubts: readonly Doubt[];
   onColumnPress: (columnId: string) => void;
   /** Both are absent on a card that only shows. */
@@ -45,7 +46,7 @@ const NO_LANES: readonly Lane[] = [];
 
 /** The rounds scroll both ways between names and totals that stay in view. Only what is near is drawn. */
 export function ScoreGrid(props: Props): ReactElement {
-  const { game, columns, myColumnId, cursor, typed, doubts, onColumnPress, onCellPress, onAddColumn } = props;
+  const { game, columns, myColumnId, cursor, entry, doubts, onColumnPress, onCellPress, onAddColumn } = props;
   const { rounds, currentRound, roundLimit } = game.detail;
   const screen = useWindowDimensions();
   const [frame, setFrame] = useState<{ width: number; height: number }>();
@@ -57,13 +58,15 @@ export function ScoreGrid(props: Props): ReactElement {
   const isFinished = game.status === 'finished';
   const shownRounds = onCellPress ? lastOpenRound(game) : isFinished ? rounds.length : currentRound;
   const rowsAbove = columns.some((column) => column.startingScore !== null) ? 1 : 0;
+  // The cursor can be in a round that the card has yet to draw.
+  const focusRound = Math.min(cursor?.round ?? currentRound, shownRounds);
   const rows = useScrollWindow({
     name: 'y',
     count: rowsAbove + shownRounds,
     itemSize: rowHeight,
     viewport: bodyHeight,
     spare: SPARE_ROWS,
-    focus: frame && (cursor || !isFinished) ? rowsAbove + (cursor?.round ?? currentRound) - 1 : undefined,
+    focus: frame && (cursor || !isFinished) ? rowsAbove + focusRound - 1 : undefined,
   });
   const seats = useScrollWindow({
     name: 'x',
@@ -78,7 +81,7 @@ export function ScoreGrid(props: Props): ReactElement {
   const drawn = columns.slice(seats.first, seats.end);
   const left = seats.first * columnWidth;
 
-  const lanesText = JSON.stringify(drawn.map(({ id, name, color }): Lane => ({ id, name, color })));
+  const lanesText = JSON.stringify(drawn.map(({ id, name }): Lane => ({ id, name })));
   const lanes = useMemo((): Lane[] => JSON.parse(lanesText), [lanesText]);
 
   const [scrollY] = useState(() => new Animated.Value(0));
@@ -109,7 +112,7 @@ export function ScoreGrid(props: Props): ReactElement {
         lanes={round <= shownRounds ? lanes : NO_LANES}
         flagged={flaggedIn(round)}
         selectedId={cursor?.round === round ? cursor.columnId : undefined}
-        typed={typed}
+        entry={entry}
         top={row * rowHeight}
         left={left}
         height={rowHeight}
@@ -191,12 +194,15 @@ export function ScoreGrid(props: Props): ReactElement {
           >
             <View style={[styles.rounds, { height: Math.max(rows.length, bodyHeight) }]}>
               {Array.from({ length: rowsEnd - rows.first }, (_, index) => roundAt(rows.first + index))}
+              <CursorRing entry={entry} columns={columns} rowsAbove={rowsAbove} metrics={metrics} />
             </View>
           </Animated.ScrollView>
           <View style={[styles.line, { height: totalsHeight, paddingLeft: left }]}>
             {drawn.map(({ id, name, total, place, isSpare }) => (
               <ColumnTotal
                 key={id}
+                entry={entry}
+                id={id}
                 name={name}
                 total={total}
                 place={place}

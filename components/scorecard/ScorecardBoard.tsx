@@ -1,27 +1,22 @@
-import {
-  type CellRef,
-  doubtsOf,
-  newColumnId,
-  roundCaption,
-  scoreAt,
-  type ScorecardDetail,
-  startingOffers,
-} from '@game-night/core';
+import { type CellRef, doubtsOf, newColumnId, type ScorecardDetail, startingOffers } from '@game-night/core';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BoardProps } from '@/components/boards/types';
 import { ColumnDialog } from '@/components/game/ColumnDialog';
+import { CurrentTable } from '@/components/game/CurrentTable';
 import { Button } from '@/components/ui/Button';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useBoardGuard } from '@/hooks/game/boardGuard';
+import { isSameCell } from '@/hooks/game/ScoreEntry';
 import { useScoreEntry } from '@/hooks/game/useScoreEntry';
 import { useScoreKeys } from '@/hooks/game/useScoreKeys';
 import { useLibrary } from '@/hooks/store/useDevice';
+import { useWatchedAfterPaint } from '@/hooks/store/useWatched';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 
-import { DoubtSheet } from './DoubtSheet';
+import { DoubtReview } from './DoubtReview';
 import { Keypad } from './Keypad';
 import { KeypadDisplay } from './KeypadDisplay';
 import { ScoreGrid } from './ScoreGrid';
@@ -38,60 +33,54 @@ export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isLandscape = useIsLandscape();
-  const { cursor, controls } = useScoreEntry(props);
+  const entry = useScoreEntry(game, play);
+  const { cursor } = useWatchedAfterPaint(entry.place);
   const doubts = useMemo(() => doubtsOf(game), [game]);
   const [review, setReview] = useState<{ first?: CellRef; then?: () => void }>();
   const [isAdding, setIsAdding] = useState(false);
   const [isHidden, setIsHidden] = useState(false);
   const [boardHeight, setBoardHeight] = useState(height);
-  useScoreKeys(controls, canScore);
+  useScoreKeys(entry, canScore);
 
   useBoardGuard({
     undo(proceed) {
-      if (controls.discard()) return;
-      controls.followUndo();
+      if (entry.discard()) return;
+      entry.followUndo();
       proceed();
     },
     finish(proceed) {
-      if (!controls.save()) return;
-      if (doubtsOf(controls.readGame()).length > 0) setReview({ then: proceed });
+      if (!entry.save()) return;
+      if (doubtsOf(entry.game).length > 0) setReview({ then: proceed });
       else proceed();
     },
   });
 
   const onCellPress = useCallback(
     (cell: CellRef, isFlagged: boolean) => {
-      controls.select(cell);
+      entry.select(cell);
       setIsHidden(false);
-      const isDoubted = ({ columnId, round }: CellRef): boolean =>
-        columnId === cell.columnId && round === cell.round;
       // Selecting saves what was typed, which may have been this very cell's correction.
-      setReview(isFlagged && doubtsOf(controls.readGame()).some(isDoubted) ? { first: cell } : undefined);
+      setReview(
+        isFlagged && doubtsOf(entry.game).some((doubt) => isSameCell(doubt, cell))
+          ? { first: cell }
+          : undefined,
+      );
     },
-    [controls],
+    [entry],
   );
 
   const addColumn = useCallback(() => {
-    if (!controls.save()) return;
-    if (startingOffers(controls.readGame())) setIsAdding(true);
+    if (!entry.save()) return;
+    if (startingOffers(entry.game)) setIsAdding(true);
     else play({ kind: 'column', columnId: newColumnId(library) });
-  }, [controls, play, library]);
-  const hideKeypad = useCallback(() => controls.save() && setIsHidden(true), [controls]);
+  }, [entry, play, library]);
+  const hideKeypad = useCallback(() => entry.save() && setIsHidden(true), [entry]);
 
-  const selected = columns.find(({ id }) => id === cursor?.columnId);
-  const target = cursor &&
-    selected && {
-      name: selected.name,
-      round: [`round ${cursor.round}`, roundCaption(game.type, cursor.round)].filter(Boolean).join(' · '),
-      saved: scoreAt(game, cursor),
-    };
   const isSideBySide = isLandscape && canScore;
   const hasKeypad = canScore && (isSideBySide || !isHidden);
   const keyHeight = Math.round(Math.min(Math.max(height * KEY_SHARE, size.touch), MAX_KEY_HEIGHT));
   const hasActionsAside = isSideBySide && boardHeight - insets.bottom >= 4 * keyHeight + AROUND_KEYS;
   const clearance = { paddingBottom: insets.bottom + space.sm };
-  const isFirst = ({ columnId, round }: CellRef): boolean =>
-    columnId === review?.first?.columnId && round === review.first.round;
 
   return (
     <View
@@ -104,7 +93,7 @@ export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement
           columns={columns}
           myColumnId={myColumnId}
           cursor={cursor}
-          typed={controls.typed}
+          entry={entry}
           doubts={doubts}
           onColumnPress={onColumnPress}
           onCellPress={canScore ? onCellPress : undefined}
@@ -119,18 +108,15 @@ export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement
         <View style={isSideBySide && styles.aside}>
           {hasActionsAside && actions}
           <View style={[styles.keypad, isSideBySide ? styles.floating : clearance]}>
-            <KeypadDisplay
-              controls={controls}
-              target={target}
-              onHide={isSideBySide ? undefined : hideKeypad}
-            />
-            <Keypad controls={controls} keyHeight={keyHeight} disabled={!cursor} />
+            <KeypadDisplay entry={entry} onHide={isSideBySide ? undefined : hideKeypad} />
+            <Keypad entry={entry} keyHeight={keyHeight} />
           </View>
         </View>
       )}
-      {review && canScore && doubts.length > 0 && (
-        <DoubtSheet
-          doubts={[...doubts.filter(isFirst), ...doubts.filter((doubt) => !isFirst(doubt))]}
+      {review && canScore && (
+        <DoubtReview
+          entry={entry}
+          first={review.first}
           play={play}
           isFinishing={review.then !== undefined}
           onEdit={({ columnId, round }) => onCellPress({ columnId, round }, false)}
@@ -141,7 +127,11 @@ export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement
           onClose={() => setReview(undefined)}
         />
       )}
-      {isAdding && canScore && <ColumnDialog game={game} onClose={() => setIsAdding(false)} />}
+      {isAdding && canScore && (
+        <CurrentTable game={game}>
+          {(now) => <ColumnDialog game={now.game} onClose={() => setIsAdding(false)} />}
+        </CurrentTable>
+      )}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ScoreKey } from '@game-night/core';
 
 import { useHardwareKeys } from '@/hooks/useHardwareKeys';
 
-import type { ScoreControls } from './useScoreEntry';
+import type { ScoreEntry } from './ScoreEntry';
 
 const KEYS = new Map<string, ScoreKey>([
   ...(['0', '1', '2', '3', '4', '5', '6', '7', '8', '9', '+', '-'] as const).map(
@@ -20,14 +20,14 @@ const ARROWS = new Map([
 ]);
 
 /** Lets a browser's keyboard do all that the keypad does. */
-export function useScoreKeys(controls: ScoreControls, enabled: boolean): void {
+export function useScoreKeys(entry: ScoreEntry, enabled: boolean): void {
   useHardwareKeys((pressed) => {
     const key = KEYS.get(pressed);
     const arrow = ARROWS.get(pressed);
-    if (key) controls.press(key);
-    else if (arrow) controls.move(arrow);
-    else if (pressed === 'Enter') controls.next();
-    else return pressed === 'Escape' && controls.discard();
+    if (key) entry.press(key);
+    else if (arrow) entry.move(arrow);
+    else if (pressed === 'Enter') entry.next();
+    else return pressed === 'Escape' && entry.discard();
     return true;
   }, enabled);
 }

@@ -1,15 +1,25 @@
 import type { Watchable } from '@game-night/core';
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { startTransition, useCallback, useContext, useEffect, useReducer, useSyncExternalStore } from 'react';
+
+type Subscribe = Watchable<unknown>['subscribe'];
 
 export function useWatched<Value>({ subscribe, get }: Watchable<Value>): Value {
   return useSyncExternalStore(subscribe, get);
 }
 
+/** Redraws only when one part changes. The part must be a plain value, or keep its identity. */
+export function useWatchedPart<Value, Part>(
+  { subscribe, get }: Watchable<Value>,
+  partOf: (value: Value) => Part,
+): Part {
+  return useSyncExternalStore(subscribe, () => partOf(get()));
+}
+
 /** A covered screen stays mounted, and must not redraw for each score entered above it. */
-export function useWatchedInFocus<Value>({ subscribe, get }: Watchable<Value>): Value {
+function useInFocus(subscribe: Subscribe): Subscribe {
   const navigation = useContext(NavigationContext);
-  const subscribeInFocus = useCallback(
+  return useCallback(
     (redraw: () => void) => {
       const stopWatching = subscribe(() => navigation?.isFocused() !== false && redraw());
       const stopListening = navigation?.addListener('focus', redraw);
@@ -20,5 +30,19 @@ export function useWatchedInFocus<Value>({ subscribe, get }: Watchable<Value>): 
     },
     [subscribe, navigation],
   );
-  return useSyncExternalStore(subscribeInFocus, get);
+}
+
+export function useWatchedInFocus<Value>({ subscribe, get }: Watchable<Value>): Value {
+  return useSyncExternalStore(useInFocus(subscribe), get);
+}
+
+/** Redraws once those who use the other hooks are on screen, and gives way to the next tap. */
+export function useWatchedAfterPaint<Value>({ subscribe, get }: Watchable<Value>): Value {
+  const subscribeInFocus = useInFocus(subscribe);
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const value = get();
+  useEffect(() => subscribeInFocus(() => startTransition(redraw)), [subscribeInFocus]);
+  // It may have changed between drawing and subscribing.
+  useEffect(() => void (get() !== value && startTransition(redraw)), [get, value]);
+  return value;
 }

@@ -13,7 +13,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Touchable } from '@/components/ui/Touchable';
+import { TapKey } from '@/components/ui/TapKey';
 import { colors, radius, size, space } from '@/constants/theme';
 
 import { sheetStyles } from '../parts/sheetStyles';
@@ -47,9 +47,9 @@ export function YahtzeeGrid({ columns, detail: { sheets, rollerId }, offers, onP
         </AppText>
       );
     return onPress ? (
-      <Touchable key={column.id} {...cell} onPress={() => onPress(column, box)}>
+      <TapKey key={column.id} {...cell} onPress={() => onPress(column, box)}>
         {content}
-      </Touchable>
+      </TapKey>
     ) : (
       <View key={column.id} accessible role="img" {...cell}>
         {content}

@@ -3,13 +3,17 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { TapKey, type TapKeyProps } from '@/components/ui/TapKey';
+import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, size, space } from '@/constants/theme';
 
 import { PadLock } from './padLock';
 
-interface Props extends Omit<TouchableProps, 'children'> {
+interface Props extends Omit<TapKeyProps, 'children'> {
   label: string;
+  /** Makes it a choice, which enters no score itself. */
+  role?: 'radio';
+  'aria-checked'?: boolean;
   /** Drawn in place of the label. */
   icon?: IconName;
   /** A word under the label. */
@@ -36,8 +40,9 @@ export function PadKey({
   const ink = tone === 'chosen' ? colors.textOnLight : colors.text;
   const text = { color: ink, center: true, maxFontSizeMultiplier: MAX_FONT_SCALE };
   const width = { flexGrow: span, flexBasis: (span - 1) * space.xs };
+  const Key = rest.role ? Touchable : TapKey;
   return (
-    <Touchable
+    <Key
       aria-label={caption ? `${label}, ${caption}` : label}
       style={[styles.key, width, isTall && styles.tall, tones[tone], style]}
       {...rest}
@@ -55,7 +60,7 @@ export function PadKey({
           {caption}
         </AppText>
       )}
-    </Touchable>
+    </Key>
   );
 }
 

@@ -4,6 +4,7 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
+import { TapKey } from '@/components/ui/TapKey';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, fontSize, radius, size, space } from '@/constants/theme';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
@@ -71,13 +72,13 @@ export function Side({ column, score, isUp, taps, onTap, onNamePress }: Props): 
         </View>
       </Row>
       {mainTap ? (
-        <Touchable
+        <TapKey
           aria-label={`${mainTap.label} for ${column.name}, now ${score}`}
           onPress={() => onTap(mainTap)}
           style={styles.half}
         >
           {face}
-        </Touchable>
+        </TapKey>
       ) : (
         <View accessible style={styles.half}>
           {face}
