@@ -1,9 +1,11 @@
 import type { GameEntry, GroupEntry, Stored } from '@game-night/core';
+import type { LogRow } from './schema';
 
 export type Entry = GameEntry | GroupEntry;
 export type StoredEntry = Stored<Entry>;
 
-export interface EntriesNotice {
+/** `headId` and `size` are the log's with these entries in it. */
+export interface EntriesNotice extends Pick<LogRow, 'headId' | 'size'> {
   type: 'entries';
   logId: string;
   after: number;
@@ -25,5 +27,6 @@ export type Notice =
   | { type: 'accountChanged'; userId: string }
   | { type: 'membershipEnded'; userId: string }
   | { type: 'sessionEnded'; tokenHash: string }
-  | { type: 'codeMoved'; code: string }
+  /** It names another game, or expires at another time. */
+  | { type: 'codeChanged'; code: string }
   | { type: 'codeEnded'; code: string };

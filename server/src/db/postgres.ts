@@ -1,9 +1,10 @@
 import { Socket } from 'node:net';
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient, sql } from 'kysely';
 import pg from 'pg';
 import type { Database, NoticeListener } from './database';
 import { migrate } from './migrations';
 import type { Notice } from './notices';
+import { MOST_VALUES, prepared } from './prepared';
 import type { Db, Tables } from './schema';
 
 const CHANNEL = 'game_night';
@@ -28,6 +29,33 @@ function socketThatGivesUp(): Socket {
   return socket.setTimeout(SILENCE_MS, () => socket.destroy(new Error('PostgreSQL did not answer in time.')));
 }
 
+const statementNames = new Map<string, string>();
+
+/** A connection parses and plans a named statement once, which is most of what a short query costs. */
+function named(text: string, values: unknown[]): pg.QueryConfig {
+  if (values.length === 0 || values.length > MOST_VALUES) return { text, values };
+  const name = statementNames.get(text) ?? `s${statementNames.size}`;
+  statementNames.set(text, name);
+  return { name, text, values };
+}
+
+function withNamedStatements(pool: pg.Pool): PostgresPool {
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): Promise<unknown> => client.query(named(text, values));
+      // Kysely's type also has a form for cursors, which nothing here uses.
+      return { query, release: client.release } as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
+}
+
+/** Takes the payloads as one JSON array. */
+const publish = prepared((db, payloads: string) =>
+  db.selectNoFrom(sql`pg_notify(${sql.lit(CHANNEL)}, json_array_elements_text(${payloads}))`.as('sent')),
+);
+
 export class PostgresDatabase implements Database {
   readonly locksRows = true;
   private readonly db: Db;
@@ -40,7 +68,7 @@ export class PostgresDatabase implements Database {
     const pool = new pg.Pool({ ...config, types, stream: socketThatGivesUp });
     // A broken connection fails its query. Unheard, the same error would also end the process.
     pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
-    this.db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+    this.db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: withNamedStatements(pool) }) });
   }
 
   static async open(connectionString: string): Promise<PostgresDatabase> {
@@ -59,7 +87,7 @@ export class PostgresDatabase implements Database {
   }
 
   read<T>(work: (db: Db) => Promise<T>): Promise<T> {
-    return this.db.connection().execute(work);
+    return work(this.db);
   }
 
   async write<T>(work: (db: Db, notices: Notice[]) => Promise<T>): Promise<T> {
@@ -69,9 +97,7 @@ export class PostgresDatabase implements Database {
           const notices: Notice[] = [];
           const result = await work(db, notices);
           // This node hears its own notices the same way, so that all of them come in commit order.
-          if (notices.length > 0) {
-            await sql`select pg_notify(${CHANNEL}, unnest(${notices.map(payloadOf)}::text[]))`.execute(db);
-          }
+          if (notices.length > 0) await publish(db, JSON.stringify(notices.map(payloadOf)));
           return result;
         });
       } catch (error) {

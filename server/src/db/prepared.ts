@@ -4,7 +4,7 @@ import type { Db } from './schema';
 type Value = string | number | null;
 
 /** Longer lists of values are rare, and their statements would crowd the cache. */
-const MOST_VALUES = 16;
+export const MOST_VALUES = 16;
 
 /**
  * For the queries that every score runs: building and compiling one costs more than running it, so that is

@@ -30,10 +30,9 @@ export const broadcastHandlers = {
     }),
 
   getLive: ({ store, limits, address, params }) =>
-    limits.codes.guess(address, 'not_found', async () => {
-      const { board } = await store.read((reader) => readLiveBoard(reader, params.code));
-      return { board };
-    }),
+    limits.codes.guess(address, 'not_found', () =>
+      store.read(async (reader) => ({ board: await readLiveBoard(reader, params.code) })),
+    ),
 
   async claimByCode({ store, limits, address, user, params, body }) {
     const { gameId } = await limits.codes.guess(address, 'not_found', () =>

@@ -166,13 +166,11 @@ export class Connection {
 
   private async watch(typed: string): Promise<void> {
     const { hub } = this;
-    const { code, gameId } = await hub.tools.limits.codes.guess(
-      this.address,
-      'not_found',
-      async () =>
-        hub.findAudience(readLiveCode(typed)?.code ?? '') ??
-        hub.tools.store.read((reader) => requireBroadcast(reader, typed)),
-    );
+    const { code, gameId } = await hub.tools.limits.codes.guess(this.address, 'not_found', async () => {
+      const watched = hub.findAudience(readLiveCode(typed)?.code ?? '');
+      if (watched) return { code: watched.code, gameId: watched.view.gameId };
+      return hub.tools.store.read((reader) => requireBroadcast(reader, typed));
+    });
     if (this.isClosed) return;
     this.audience = hub.audienceFor(code, gameId);
     this.audience.add(this);

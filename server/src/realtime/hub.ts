@@ -1,12 +1,12 @@
-import { CLOSE_CODES, Refusal, type RefusalCode } from '@game-night/core';
+import { CLOSE_CODES, Refusal, type RefusalCode, type Sound } from '@game-night/core';
 import type { NoticeListener } from '../db/database';
 import type { LogKind } from '../db/schema';
 import type { Notice } from '../db/notices';
 import type { RateLimits } from '../rateLimits';
-import { replayOfGame, requireGame } from '../store/games';
 import type { ServerClock, Store } from '../store/store';
 import { Audience } from './audience';
 import type { Connection } from './connection';
+import { GameView } from './gameView';
 import { GOING_AWAY, TRY_AGAIN_LATER } from './peer';
 import { SetMap } from './setMap';
 import { type LogName, Topic } from './topic';
@@ -75,35 +75,40 @@ export class Hub implements NoticeListener {
   audienceFor(code: string, gameId: string): Audience {
     const audience = this.audiences.get(code) ?? new Audience(this, code, gameId);
     this.audiences.set(code, audience);
-    this.audiencesByGame.add(audience.gameId, audience);
+    this.audiencesByGame.add(audience.view.gameId, audience);
     return audience;
   }
 
   moveAudience(audience: Audience, gameId: string): void {
-    this.audiencesByGame.delete(audience.gameId, audience);
-    audience.gameId = gameId;
+    this.audiencesByGame.delete(audience.view.gameId, audience);
+    audience.view = new GameView(gameId);
     this.audiencesByGame.add(gameId, audience);
   }
 
   dropAudience(audience: Audience): void {
     this.audiences.delete(audience.code);
-    this.audiencesByGame.delete(audience.gameId, audience);
+    this.audiencesByGame.delete(audience.view.gameId, audience);
+  }
+
+  /** A sound is worth nothing later, and the store has reported any failure. */
+  soundOf(view: GameView, entryId: string): Promise<Sound | undefined> {
+    return this.tools.store.read((reader) => view.soundOf(reader, entryId)).catch(() => undefined);
   }
 
   notified(notice: Notice): void {
     switch (notice.type) {
       case 'entries':
+        this.tools.store.entriesAdded(notice);
         this.topicOf(notice.logId)?.entriesAdded(notice);
-        for (const audience of this.audiencesByGame.get(notice.logId)) audience.feed.refresh();
-        if (notice.freshId) void this.playSound(notice.logId, notice.freshId);
+        for (const audience of this.audiencesByGame.get(notice.logId)) audience.entriesAdded(notice);
         return;
       case 'logChanged':
         return this.topicOf(notice.logId)?.changed();
       case 'readersChanged':
         return this.topicOf(notice.logId)?.recheck();
       case 'rosterChanged':
-        for (const { homeId, feed } of [...this.topics.game.values(), ...this.audiences.values()]) {
-          if ((homeId ?? notice.groupId) === notice.groupId) feed.refresh();
+        for (const watched of [...this.topics.game.values(), ...this.audiences.values()]) {
+          if (watched.view.mayBelongTo(notice.groupId)) watched.reload();
         }
         return;
       case 'accountChanged':
@@ -114,8 +119,8 @@ export class Hub implements NoticeListener {
         return this.bySession
           .get(notice.tokenHash)
           .forEach((connection) => connection.close(CLOSE_CODES.signedOut));
-      case 'codeMoved':
-        return this.audiences.get(notice.code)?.feed.refresh();
+      case 'codeChanged':
+        return this.audiences.get(notice.code)?.reload();
       case 'codeEnded':
         return this.audiences.get(notice.code)?.end();
     }
@@ -136,18 +141,5 @@ export class Hub implements NoticeListener {
 
   private topicOf(logId: string): Topic | undefined {
     return this.topics.game.get(logId) ?? this.topics.group.get(logId);
-  }
-
-  private async playSound(gameId: string, entryId: string): Promise<void> {
-    if (!this.topics.game.has(gameId) && this.audiencesByGame.get(gameId).size === 0) return;
-    const sound = await this.tools.store
-      .read(async (reader) =>
-        (await replayOfGame(reader, await requireGame(reader, gameId))).soundOf(entryId),
-      )
-      // A sound is worth nothing later, and the store has reported any failure.
-      .catch(() => undefined);
-    if (!sound) return;
-    this.topics.game.get(gameId)?.sound(entryId, sound);
-    for (const audience of this.audiencesByGame.get(gameId)) audience.sound(sound);
   }
 }

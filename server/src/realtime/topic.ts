@@ -1,13 +1,14 @@
-import { isRefusal, publicBoard, type Refusal, type ServerMessage, type Sound } from '@game-night/core';
+import { isRefusal, type Refusal, type ServerMessage } from '@game-night/core';
 import type { EntriesNotice } from '../db/notices';
 import type { LogKind } from '../db/schema';
-import { gameWithRoster, readableGame, requireGame } from '../store/games';
+import { readableGame, requireGame } from '../store/games';
 import { noAccess, readableGroup, requireGroup } from '../store/groups';
 import { selectEntries } from '../store/logCache';
 import type { Reader } from '../store/store';
 import { bodyOf } from '../validation';
 import { BoardFeed } from './boardFeed';
 import type { Connection } from './connection';
+import { GameView } from './gameView';
 import type { Hub } from './hub';
 import { outgoing, type Outgoing } from './peer';
 
@@ -28,8 +29,9 @@ export function aboutLog({ kind, id }: LogName): { gameId?: string; groupId?: st
  * overtakes the removal that came before it.
  */
 export class Topic {
-  readonly feed: BoardFeed;
-  homeId: string | undefined;
+  /** Of use only where the log is a game's. */
+  readonly view: GameView;
+  private readonly feed: BoardFeed;
   private readonly subscribers = new Map<Connection, { userId: string; lean: boolean }>();
   private queue: Promise<unknown> = Promise.resolve();
   private jobs = 0;
@@ -38,6 +40,7 @@ export class Topic {
     private readonly hub: Hub,
     readonly log: LogName,
   ) {
+    this.view = new GameView(log.id);
     this.feed = new BoardFeed(hub.tools.clock, () => this.enqueue(() => this.render()));
   }
 
@@ -62,7 +65,9 @@ export class Topic {
     this.dropIfIdle();
   }
 
-  entriesAdded({ after, count, entries }: EntriesNotice): void {
+  entriesAdded(notice: EntriesNotice): void {
+    const { after, count, entries, freshId } = notice;
+    this.view.entriesAdded(notice);
     void this.enqueue(async () => {
       const isLarge = count > LEAN_BATCH;
       const changed = outgoing({ type: 'changed', ...aboutLog(this.log) });
@@ -77,14 +82,17 @@ export class Topic {
       }
     });
     this.feed.refresh();
+    if (freshId) void this.enqueue(() => this.playSound(freshId));
+  }
+
+  /** Reads the game and its roster again. */
+  reload(): void {
+    this.view.forget();
+    this.feed.refresh();
   }
 
   changed(): void {
     void this.enqueue(async () => this.tell({ type: 'changed', ...aboutLog(this.log) }));
-  }
-
-  sound(entryId: string, sound: Sound): void {
-    void this.enqueue(async () => this.tell({ type: 'sound', gameId: this.log.id, entryId, sound }));
   }
 
   /** Ends the subscriptions of those who may no longer read the log. */
@@ -103,16 +111,14 @@ export class Topic {
     });
   }
 
-  private render(): Promise<Outgoing> {
-    return this.read(async (reader) => {
-      const game = await requireGame(reader, this.log.id);
-      this.homeId = game.homeId;
-      return outgoing({
-        type: 'board',
-        gameId: game.id,
-        board: publicBoard(await gameWithRoster(reader, game)),
-      });
-    });
+  private async render(): Promise<Outgoing> {
+    const board = await this.read((reader) => this.view.board(reader));
+    return outgoing({ type: 'board', gameId: this.log.id, board });
+  }
+
+  private async playSound(entryId: string): Promise<void> {
+    const sound = await this.hub.soundOf(this.view, entryId);
+    if (sound) this.tell({ type: 'sound', gameId: this.log.id, entryId, sound });
   }
 
   private read<T>(work: (reader: Reader) => Promise<T>): Promise<T> {

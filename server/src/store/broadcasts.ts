@@ -8,6 +8,8 @@ import { newCode } from './tokens';
 
 const AFTER_FINISH_MS = milliseconds({ hours: 24 });
 const IDLE_MS = milliseconds({ days: 7 });
+/** An expiry is moved only by this much or more, so that most scores leave it alone. */
+const RENEWAL_STEP_MS = milliseconds({ minutes: 10 });
 
 function expiryOf({ now }: Reader, game: GameRecord): number {
   return now + (game.finished ? AFTER_FINISH_MS : IDLE_MS);
@@ -21,10 +23,6 @@ const selectBroadcast = prepared((db, code: string, now: number) =>
   db.selectFrom('broadcasts').selectAll().where('code', '=', code).where('expiresAt', '>', now),
 );
 
-const updateExpiry = prepared((db, gameId: string, expiresAt: number) =>
-  db.updateTable('broadcasts').set({ expiresAt }).where('gameId', '=', gameId),
-);
-
 /** Unknown, stopped and expired codes are refused alike. */
 export async function requireBroadcast({ db, now }: Reader, typed: string): Promise<BroadcastRow> {
   const [broadcast] = await selectBroadcast(db, readLiveCode(typed)?.code ?? '', now);
@@ -33,8 +31,10 @@ export async function requireBroadcast({ db, now }: Reader, typed: string): Prom
 }
 
 export async function renewBroadcast(writer: Writer, game: GameRecord): Promise<void> {
-  if (game.code === null) return;
-  await updateExpiry(writer.db, game.id, expiryOf(writer, game));
+  const expiresAt = expiryOf(writer, game);
+  if (game.code === null || Math.abs(expiresAt - (game.expiresAt ?? 0)) < RENEWAL_STEP_MS) return;
+  await writer.db.updateTable('broadcasts').set({ expiresAt }).where('gameId', '=', game.id).execute();
+  writer.notify({ type: 'codeChanged', code: game.code });
 }
 
 /** Ends a game's broadcast, and clears away an expired one. */
@@ -71,7 +71,7 @@ async function carry(writer: Writer, next: BroadcastRow): Promise<boolean> {
   const previous = await own.returning('gameId').executeTakeFirst();
   if (!previous) return false;
   await writer.db.insertInto('broadcasts').values(next).execute();
-  writer.notify({ type: 'codeMoved', code: next.code });
+  writer.notify({ type: 'codeChanged', code: next.code });
   writer.notify({ type: 'logChanged', logId: previous.gameId });
   return true;
 }

@@ -10,7 +10,7 @@ import { endBroadcast, endOrphanedBroadcasts, renewBroadcast } from './broadcast
 import { postToClaimers } from './codeClaims';
 import { postSummary } from './feed';
 import { type GameRecord, mayKeep, replayOfGame } from './games';
-import { deleteLog, insertEntries, serverStamp, withoutRepeats } from './logs';
+import { deleteLogs, insertEntries, serverStamp, withoutRepeats } from './logs';
 import type { Writer } from './store';
 
 // Each function here takes a game whose log the transaction has locked.
@@ -61,7 +61,7 @@ export async function appendToGame(
   given: readonly GameEntry[],
   isLive = false,
 ): Promise<void> {
-  const entries = await withoutRepeats(writer, game.id, authorId, given);
+  const entries = await withoutRepeats(writer, game, authorId, given);
   if (entries.length === 0) return;
   const store = async (part: readonly GameEntry[]): Promise<void> => {
     await checkEntries(writer, game, authorId, part);
@@ -113,11 +113,21 @@ export async function rehomeGame(writer: Writer, game: GameRecord, homeId: strin
   await endOrphanedBroadcasts(writer, homeId);
 }
 
-export async function eraseGame(writer: Writer, game: Pick<GameRecord, 'id' | 'homeId'>): Promise<void> {
-  await deleteLog(writer, game.id);
-  await endBroadcast(writer, game.id);
-  await postSummary(writer, game.homeId, game.id, null);
-  await postToClaimers(writer, game, null);
-  await writer.db.deleteFrom('codeClaims').where('gameId', '=', game.id).execute();
-  await writer.db.deleteFrom('games').where('id', '=', game.id).execute();
+/** Erases games of one home, but leaves its feed to the caller. */
+export async function eraseGames(writer: Writer, homeId: string, ids: string[]): Promise<void> {
+  const { db } = writer;
+  const gamesIn = (table: 'broadcasts' | 'codeClaims'): Promise<{ gameId: string }[]> =>
+    db.selectFrom(table).select('gameId').distinct().where('gameId', 'in', ids).execute();
+  await deleteLogs(writer, ids);
+  for (const { gameId } of await gamesIn('broadcasts')) await endBroadcast(writer, gameId);
+  for (const { gameId } of await gamesIn('codeClaims')) {
+    await postToClaimers(writer, { id: gameId, homeId }, null);
+  }
+  await db.deleteFrom('codeClaims').where('gameId', 'in', ids).execute();
+  await db.deleteFrom('games').where('id', 'in', ids).execute();
+}
+
+export async function eraseGame(writer: Writer, { id, homeId }: GameRecord): Promise<void> {
+  await postSummary(writer, homeId, id, null);
+  await eraseGames(writer, homeId, [id]);
 }

@@ -5,38 +5,45 @@ import {
   isShelfId,
   type LoggedGameEntry,
   mayTakeOver,
+  type Roster,
 } from '@game-night/core';
 import { prepared } from '../db/prepared';
 import type { GameRow, LogRow } from '../db/schema';
-import { isMember, noAccess, replayOfGroup, requireGroup } from './groups';
+import { noAccess, replayOfGroup, requireGroup } from './groups';
 import { absenceOf, lockLog } from './logs';
 import type { Reader, Writer } from './store';
 
 export interface GameRecord extends GameRow, LogRow {
   /** Its unexpired live code. */
   code: string | null;
+  expiresAt: number | null;
 }
 
-const selectGame = prepared((db, id: string, now: number) =>
+const selectGame = prepared((db, id: string, now: number, userId: string | null) =>
   db
     .selectFrom('games')
     .innerJoin('logs', 'logs.id', 'games.id')
     .leftJoin('broadcasts', (join) => join.onRef('gameId', '=', 'games.id').on('expiresAt', '>', now))
+    .leftJoin('members', (join) => join.onRef('groupId', '=', 'homeId').on('userId', '=', userId))
     .selectAll(['games', 'logs'])
-    .select('code')
+    .select(['code', 'expiresAt', 'userId as memberId'])
     .where('games.id', '=', id),
 );
 
-export async function requireGame(reader: Reader, id: string): Promise<GameRecord> {
-  const [game] = await selectGame(reader.db, id, reader.now);
+/** With a null user, anyone may read it. */
+async function findGameFor(reader: Reader, id: string, userId: string | null): Promise<GameRecord> {
+  const [game] = await selectGame(reader.db, id, reader.now, userId);
   if (!game) throw await absenceOf(reader, 'game', id);
+  if (game.memberId !== userId) throw noAccess('game');
   return game;
 }
 
-export async function readableGame(reader: Reader, id: string, userId: string): Promise<GameRecord> {
-  const game = await requireGame(reader, id);
-  if (!(await isMember(reader, game.homeId, userId))) throw noAccess('game');
-  return game;
+export function requireGame(reader: Reader, id: string): Promise<GameRecord> {
+  return findGameFor(reader, id, null);
+}
+
+export function readableGame(reader: Reader, id: string, userId: string): Promise<GameRecord> {
+  return findGameFor(reader, id, userId);
 }
 
 export async function lockGame(writer: Writer, id: string, userId: string): Promise<GameRecord> {
@@ -64,9 +71,13 @@ export async function replayOfGame(reader: Reader, game: GameRecord): Promise<Ga
   return replay;
 }
 
+export async function rosterOf(reader: Reader, { homeId }: GameRecord): Promise<Roster> {
+  return (await replayOfGroup(reader, await requireGroup(reader, homeId))).roster;
+}
+
 /** The game with its players as its home's roster knows them today. */
 export async function gameWithRoster(reader: Reader, game: GameRecord): Promise<Game> {
-  const { roster } = await replayOfGroup(reader, await requireGroup(reader, game.homeId));
+  const roster = await rosterOf(reader, game);
   return (await replayOfGame(reader, game)).game(roster);
 }
 

@@ -118,7 +118,7 @@ export async function appendToGroup(
   authorId: string,
   given: readonly GroupEntry[],
 ): Promise<void> {
-  const entries = await withoutRepeats(writer, group.id, authorId, given);
+  const entries = await withoutRepeats(writer, group, authorId, given);
   const has = (...kinds: GroupEntry['kind'][]): boolean => entries.some(({ kind }) => kinds.includes(kind));
   if (has('player', 'playlist')) checkGroupLimits(await replayOfGroup(writer, group), entries);
   await insertEntries(writer, group, authorId, entries);

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import type { StoredEntry } from '../db/notices';
+import type { EntriesNotice, StoredEntry } from '../db/notices';
 import { prepared } from '../db/prepared';
 import type { Db, LogRow } from '../db/schema';
 
@@ -33,6 +33,10 @@ export async function selectEntries(
   return rows.map(({ body }) => JSON.parse(body) as StoredEntry);
 }
 
+function isCurrent({ entries }: Held, log: LogRow): boolean {
+  return entries.length === log.head && (entries.at(-1)?.id ?? null) === log.headId;
+}
+
 /** One reader's or one transaction's way to the cache. */
 export class LogView {
   /** Logs that this transaction wrote to. Others must not see their entries before the commit. */
@@ -49,10 +53,10 @@ export class LogView {
    */
   async entriesOf(log: LogRow): Promise<readonly StoredEntry[]> {
     const held = this.own.get(log.id) ?? this.shared.get(log.id);
-    const known = held?.entries.length ?? 0;
-    const lastId = held?.entries.at(-1)?.id ?? null;
-    if (held && known === log.head && lastId === log.headId) return held.entries;
+    if (held && isCurrent(held, log)) return held.entries;
 
+    const known = held?.entries.length ?? 0;
+    const lastId = held?.entries.at(-1)?.id;
     const tail = await selectEntries(this.db, log.id, known - 1);
     if (held !== (this.own.get(log.id) ?? this.shared.peek(log.id))) return this.entriesOf(log);
     if (known > 0 && tail[0]?.id !== lastId) {
@@ -69,6 +73,13 @@ export class LogView {
       this.shared.set(log.id, grown);
     }
     return entries;
+  }
+
+  /** Part of a log, without reading the rest of it into the cache. */
+  async rangeOf(log: LogRow, after: number, last: number): Promise<StoredEntry[]> {
+    const held = this.shared.get(log.id);
+    if (held && isCurrent(held, log)) return held.entries.slice(after, last);
+    return selectEntries(this.db, log.id, after, Math.min(last, log.head));
   }
 
   wrote(logId: string): void {
@@ -94,6 +105,13 @@ export class LogCache {
 
   viewFor(db: Db): LogView {
     return new LogView(db, this.shared);
+  }
+
+  extend({ logId, after, entries, size }: EntriesNotice): void {
+    const held = this.shared.peek(logId);
+    if (!entries || held?.entries.length !== after) return;
+    held.entries.push(...entries);
+    this.shared.set(logId, { entries: held.entries, size: size + SIZE_OF_EMPTY_LOG });
   }
 
   clear(): void {

@@ -2,7 +2,6 @@ import { formatNumber, isShelfId, isStampAllowed, LIMITS, nextStamp, Refusal } f
 import type { Entry, StoredEntry } from '../db/notices';
 import { prepared } from '../db/prepared';
 import type { LogKind, LogRow } from '../db/schema';
-import { selectEntries } from './logCache';
 import type { Reader, Writer } from './store';
 import { newId } from './tokens';
 
@@ -22,9 +21,13 @@ export interface LogPage<Stored> {
   reset: boolean;
 }
 
+const selectLocked = prepared((db, id: string) =>
+  db.selectFrom('logs').select('id').where('id', '=', id).forUpdate(),
+);
+
 /** Holds off every other writer of this log, on any node, until the transaction ends. Read after it. */
 export async function lockLog({ db, locksRows }: Writer, id: string): Promise<void> {
-  if (locksRows) await db.selectFrom('logs').select('id').where('id', '=', id).forUpdate().execute();
+  if (locksRows) await selectLocked(db, id);
 }
 
 function findLog({ db }: Reader, id: string): Promise<LogRow | undefined> {
@@ -59,52 +62,54 @@ export async function insertLog({ db }: Writer, kind: LogKind, id: string): Prom
   await db.insertInto('logs').values(log).execute();
 }
 
-export async function deleteLog(writer: Writer, id: string): Promise<void> {
+export async function deleteLogs(writer: Writer, ids: string[]): Promise<void> {
   const emptied = { head: 0, headId: null, newestStamp: 0, size: 0, deleted: 1 } as const;
-  await writer.db.updateTable('logs').set(emptied).where('id', '=', id).execute();
-  await writer.db.deleteFrom('entries').where('logId', '=', id).execute();
-  writer.logs.forget(id);
-  writer.notify({ type: 'readersChanged', logId: id });
+  await writer.db.updateTable('logs').set(emptied).where('id', 'in', ids).execute();
+  await writer.db.deleteFrom('entries').where('logId', 'in', ids).execute();
+  for (const logId of ids) {
+    writer.logs.forget(logId);
+    writer.notify({ type: 'readersChanged', logId });
+  }
 }
 
-async function isStale({ db }: Reader, logId: string, cursor: Cursor): Promise<boolean> {
+async function isStale({ logs }: Reader, log: LogRow, cursor: Cursor): Promise<boolean> {
   const { after = 0, afterId, afterReceivedAt } = cursor;
   if (after === 0 || afterId === undefined) return false;
-  const [entry] = await selectEntries(db, logId, after - 1, after);
+  const [entry] = await logs.rangeOf(log, after - 1, after);
   // After a restore, a resent entry can land on its old seq behind different entries.
   return entry?.id !== afterId || (afterReceivedAt ?? entry.receivedAt) !== entry.receivedAt;
 }
 
 export async function readLog<Stored extends StoredEntry>(
   reader: Reader,
-  { id, head }: LogRow,
+  log: LogRow,
   cursor: Cursor,
 ): Promise<LogPage<Stored>> {
+  const { head } = log;
   const { after = 0, limit = head } = cursor;
-  const reset = await isStale(reader, id, cursor);
+  const reset = await isStale(reader, log, cursor);
   const from = reset ? 0 : after;
-  const entries = await selectEntries(reader.db, id, from, Math.min(from + limit, head));
+  const entries = await reader.logs.rangeOf(log, from, from + limit);
   return { entries: entries as Stored[], head, reset };
 }
 
-const selectAuthors = prepared((db, logId: string, ...ids: string[]) =>
-  db.selectFrom('entries').select(['id', 'authorId']).where('logId', '=', logId).where('id', 'in', ids),
-);
+const authorsByLog = new WeakMap<object, Map<string, string>>();
 
-/** The entries that the log lacks, each once. */
+/** The entries that a locked log lacks, each once. */
 export async function withoutRepeats<Given extends Entry>(
-  { db }: Reader,
-  logId: string,
+  { logs }: Writer,
+  log: LogRow,
   authorId: string,
   entries: readonly Given[],
 ): Promise<Given[]> {
-  if (entries.length === 0) return [];
-  const ids = entries.map(({ id }) => id);
-  const stored = await selectAuthors(db, logId, ...ids);
-  const foreign = stored.find((row) => row.authorId !== authorId);
+  const stored = await logs.entriesOf(log);
+  const authors = authorsByLog.get(stored) ?? new Map<string, string>();
+  for (const entry of stored.slice(authors.size)) authors.set(entry.id, entry.authorId);
+  authorsByLog.set(stored, authors);
+  const foreign = entries.find(({ id }) => (authors.get(id) ?? authorId) !== authorId);
   if (foreign) throw new Refusal('id_taken', "Someone else's entry has that id.", foreign.id);
-  const seen = new Set(stored.map(({ id }) => id));
-  return entries.filter(({ id }) => !seen.has(id) && seen.add(id));
+  const seen = new Set<string>();
+  return entries.filter(({ id }) => !authors.has(id) && !seen.has(id) && seen.add(id));
 }
 
 /** The fields of an entry that the server writes on someone's behalf. */
@@ -167,7 +172,8 @@ export async function insertEntries(
   });
   writer.logs.wrote(logId);
   await insertRows(writer.db, logId, authorId, ...rows);
-  await updateHead(writer.db, logId, log.head, log.headId, log.newestStamp, log.size);
+  const { head, headId, newestStamp, size } = log;
+  await updateHead(writer.db, logId, head, headId, newestStamp, size);
   const freshId = isFresh ? entries[0]?.id : undefined;
-  writer.notify({ type: 'entries', logId, after, count: entries.length, entries, freshId });
+  writer.notify({ type: 'entries', logId, after, count: entries.length, headId, size, entries, freshId });
 }

@@ -1,10 +1,12 @@
 import { endOrphanedBroadcasts } from './broadcasts';
 import { reviewCodeClaims } from './codeClaims';
-import { eraseGame } from './gameWrites';
+import { eraseGames } from './gameWrites';
 import { notifyMembersChanged } from './groups';
-import { deleteLog } from './logs';
+import { deleteLogs } from './logs';
 import type { Writer } from './store';
 import { newToken } from './tokens';
+
+const GAMES_A_STATEMENT = 500;
 
 // Each function here takes a group whose log the transaction has locked.
 
@@ -39,15 +41,16 @@ export async function replaceInvite(writer: Writer, groupId: string): Promise<st
 /** Deletes a group or a shelf with its games. */
 export async function eraseGroup(writer: Writer, groupId: string): Promise<void> {
   const { db } = writer;
-  await deleteLog(writer, groupId);
+  await deleteLogs(writer, [groupId]);
   // Locking the games first waits out any that is being moved away.
   if (writer.locksRows) {
     const homed = db.selectFrom('games').select('id').where('homeId', '=', groupId);
     await db.selectFrom('logs').select('id').where('id', 'in', homed).forUpdate().execute();
   }
   await db.deleteFrom('groups').where('id', '=', groupId).execute();
-  const games = await db.selectFrom('games').select(['id', 'homeId']).where('homeId', '=', groupId).execute();
-  for (const game of games) await eraseGame(writer, game);
+  const games = await db.selectFrom('games').select('id').where('homeId', '=', groupId).execute();
+  const ids = games.map(({ id }) => id);
+  while (ids.length > 0) await eraseGames(writer, groupId, ids.splice(0, GAMES_A_STATEMENT));
   await db.deleteFrom('summaries').where('groupId', '=', groupId).execute();
   await db.deleteFrom('feedMarks').where('groupId', '=', groupId).execute();
   const members = await db.deleteFrom('members').where('groupId', '=', groupId).returning('userId').execute();

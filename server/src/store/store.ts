@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { type Clock, Refusal } from '@game-night/core';
 import type { Database } from '../db/database';
-import type { Notice } from '../db/notices';
+import type { EntriesNotice, Notice } from '../db/notices';
 import type { Db } from '../db/schema';
 import { LogCache, type LogView } from './logCache';
 import type { RandomBytes } from './tokens';
@@ -77,6 +77,11 @@ export class Store {
   async erase(work: (writer: Writer) => Promise<void>): Promise<void> {
     await this.write(work);
     await this.options.database.scrub().catch(this.reportError);
+  }
+
+  /** Takes committed entries from their notice, which saves reading them back. */
+  entriesAdded(notice: EntriesNotice): void {
+    this.cache.extend(notice);
   }
 
   private readerFor(db: Db): Reader {

@@ -58,6 +58,23 @@ describeOnEachDatabase('broadcasts', (server) => {
     expect((await spectator.next('board')).board.columns[0].label).toBe('Robert');
   });
 
+  test('a watched game that moves to another group takes that roster’s names', async () => {
+    const [ana] = await signUp(server, 'Ana');
+    const [groupId, nextId] = [await ana.newGroup(), await ana.newGroup()];
+    await ana.edit(groupId, player('Bo'));
+    await ana.edit(nextId, entry('player', { playerId: 'Bo', name: 'Robert' }));
+    const id = await ana.newGame({ groupId }, [column('a', { playerId: 'Bo' })]);
+    const watchers = [await server.guest.watch(await ana.broadcast(id)), await ana.subscribe({ gameId: id })];
+    const expectName = async (name: string) => {
+      for (const watcher of watchers)
+        await watcher.next('board', ({ board }) => board.columns[0].label === name);
+    };
+    await ana.call('moveGame', { params: { id }, body: { groupId: nextId } });
+    await expectName('Robert');
+    await ana.edit(nextId, entry('player', { playerId: 'Bo', name: 'Bob' }));
+    await expectName('Bob');
+  });
+
   test('a code expires 24 hours after the finish, and reopening does not bring it back', async () => {
     const [ana] = await signUp(server, 'Ana');
     const id = await ana.newGame();
@@ -78,11 +95,15 @@ describeOnEachDatabase('broadcasts', (server) => {
     const [ana] = await signUp(server, 'Ana');
     const id = await ana.newGame();
     const code = await ana.broadcast(id);
+    const spectator = await server.guest.watch(code);
     server.clock.skipHours(167);
     await ana.append(id, score('a', 1, 1));
+    await spectator.boardWith([1, 0]);
     server.clock.skipHours(167);
     expect((await look(code)).status).toBe(200);
+    await spectator.flush();
     server.clock.skipHours(2);
+    expect(await spectator.closed).toBe(CLOSE_CODES.noBroadcast);
     expect(await look(code)).toEqual(NOT_LIVE);
     expect((await ana.log(id)).info.broadcastCode).toBeNull();
   });

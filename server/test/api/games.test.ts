@@ -1,6 +1,6 @@
 import { LIMITS } from '@game-night/core';
-import { expect, test } from 'vitest';
-import { column, describeOnEachDatabase, entry, newId, score, signUp, times } from '../support';
+import { expect, onTestFinished, test } from 'vitest';
+import { column, describeOnEachDatabase, entry, newId, score, signUp, startServer, times } from '../support';
 
 describeOnEachDatabase('games', (server) => {
   test('creating twice changes nothing, and an id is one owner’s for good', async () => {
@@ -169,10 +169,14 @@ describeOnEachDatabase('games', (server) => {
     await server.database.write((db) =>
       db.updateTable('entries').set({ body: '{"id' }).where('logId', '=', broken).execute(),
     );
-    expect((await ana.tryAppend(broken, score('a', 2, 1))).status).toBe(503);
-    expect(server.failures.splice(0)).toHaveLength(1);
-    await ana.append(sound, score('a', 1, 2));
-    expect(await ana.totals(sound)).toEqual([2, 0]);
-    expect((await ana.call('listGames')).games).toHaveLength(2);
+    // The running server has the entries in memory.
+    const restarted = await startServer(server.location);
+    onTestFinished(restarted.stop);
+    const later = ana.at(restarted.url);
+    expect((await later.tryAppend(broken, score('a', 2, 1))).status).toBe(503);
+    expect(restarted.failures).toHaveLength(1);
+    await later.append(sound, score('a', 1, 2));
+    expect(await later.totals(sound)).toEqual([2, 0]);
+    expect((await later.call('listGames')).games).toHaveLength(2);
   });
 });

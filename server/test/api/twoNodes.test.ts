@@ -1,5 +1,5 @@
 import { CLOSE_CODES } from '@game-night/core';
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { LISTENER_NAME } from '../../src/db/postgres';
 import {
   administer,
@@ -42,6 +42,25 @@ describe.runIf(HAS_POSTGRES)('two nodes on PostgreSQL', () => {
     const text = 'é'.repeat(20_000);
     await ana.edit(ana.shelfId, entry('houseRules', { text }));
     expect((await shelf.next('entry')).entry.text).toBe(text);
+  });
+
+  test('a node shows a score to its watchers without asking the database', async () => {
+    const [ana] = await signUp(near, 'Ana');
+    const gameId = await ana.newGame();
+    const watchers = [
+      await far.guest.watch(await ana.broadcast(gameId)),
+      await ana.at(far.url).subscribe({ gameId }),
+    ];
+    const scoreAndSee = async (value: number) => {
+      await ana.append(gameId, score('a', 1, value, { updatedAt: Date.now() + value }));
+      for (const watcher of watchers) await watcher.boardWith([value, 0]);
+    };
+    await scoreAndSee(1);
+    const queries = vi.spyOn(await far.database.read(async (db) => db.getExecutor()), 'executeQuery');
+    await scoreAndSee(2);
+    expect(queries).not.toHaveBeenCalled();
+    await far.guest.call('health');
+    expect(queries).toHaveBeenCalled();
   });
 
   test('Stop, removal and sign-out take effect on both', async () => {

@@ -18,8 +18,8 @@ export async function administer(statement: string) {
 }
 
 /** An empty data folder and, for PostgreSQL, an empty database. */
-export async function newLocation(engine: Engine) {
-  const dataDir = await mkdtemp(join(tmpdir(), 'game-night-test-'));
+export async function newLocation(engine: Engine, parent = tmpdir()) {
+  const dataDir = await mkdtemp(join(parent, 'game-night-test-'));
   const name = `game_night_test_${randomBytes(8).toString('hex')}`;
   let databaseUrl: string | undefined;
   if (engine === 'PostgreSQL') {
