@@ -6,6 +6,8 @@ import type { Rules, Table } from './types';
 export const CRICKET_NUMBERS: readonly number[] = [20, 19, 18, 17, 16, 15, BULL];
 export const MARKS_TO_CLOSE = 3;
 
+const ALL_MARKS = CRICKET_NUMBERS.length * MARKS_TO_CLOSE;
+
 /** By column, then by number. A column's marks are replaced whole on each change. */
 type Marks = Map<string, ReadonlyMap<number, number>>;
 
@@ -59,14 +61,15 @@ export const cricketRules: Rules<CricketState, CricketDetail> = {
 
   outcome(state, table) {
     const { turns, marks, points } = state;
-    const winnerId = winnerOf(state, table);
+
     return dartsOutcome(table, {
       turns,
-      over: winnerId !== undefined,
+      over: winnerOf(state, table) !== undefined,
       standingOf(id) {
         const total = pointsOf(points, id);
-        // The winner may be only level on points.
-        return { total, rank: id === winnerId ? -total - 1 : -total };
+        const markCount = CRICKET_NUMBERS.reduce((sum, number) => sum + marksOn(marks, id, number), 0);
+        // Marks part those level on points: the winner may be, and so may anyone in a game finished early.
+        return { total, rank: -(total * (ALL_MARKS + 1) + markCount) };
       },
       rows: CRICKET_NUMBERS.map((number) =>
         rowOf(

@@ -120,3 +120,10 @@ describe('Around the Clock', () => {
     expect(played.totals).toEqual([20, 0]);
   });
 });
+
+it('places a game of Cricket that is finished early by points, and then by marks', () => {
+  const played = new TestGame('cricket', ['Ana', 'Ben', 'Cy']);
+  played.play(dart(20, 3), dart(19, 3), NEXT, dart(18), NEXT, dart(15, 3), dart(15), { kind: 'finish' });
+  expect(played.totals).toEqual([0, 0, 15]);
+  expect(played.places).toEqual([2, 3, 1]);
+});
