@@ -20,8 +20,7 @@ interface Props {
   /** A control of its own at the far right, outside the row's button. */
   action?: ReactNode;
   onPress?: () => void;
-  /** Makes the row a checkbox. */
-  checked?: boolean;
+
   /** Replaces the row's text as its accessible name. */
   label?: string;
   style?: StyleProp<ViewStyle>;
@@ -30,7 +29,7 @@ interface Props {
 const MIN_HEIGHT = 62;
 
 export function ListCard(props: Props): ReactElement {
-  const { title, subtitle, leading, icon, trailing, action, onPress, checked, label, style } = props;
+  const { title, subtitle, leading, icon, trailing, action, onPress, label, style } = props;
   const content = (
     <>
       {icon ? <Avatar icon={icon} /> : leading}
@@ -50,13 +49,7 @@ export function ListCard(props: Props): ReactElement {
   return (
     <View style={[styles.card, style]}>
       {onPress ? (
-        <Touchable
-          role={checked === undefined ? 'button' : 'checkbox'}
-          aria-checked={checked}
-          aria-label={label}
-          onPress={onPress}
-          style={styles.main}
-        >
+        <Touchable aria-label={label} onPress={onPress} style={styles.main}>
           {content}
         </Touchable>
       ) : (

@@ -15,7 +15,9 @@ export interface ShareAddress {
 const REACH_NOTES: Record<ServerInfo['reach'], string | undefined> = {
   internet: undefined,
   wifi: 'This link works only on this Wi-Fi.',
-  computer: 'This link works only on this computer. Start the server with --lan to open it to your Wi-Fi.',
+  // Word joiners keep the option from breaking across lines.
+  computer:
+    'This link works only on this computer. Start the server with -\u2060-\u2060lan to open it to your Wi-Fi.',
 };
 
 function serverInfoQuery(device: Device): UseQueryOptions<ServerInfo, Error, ServerInfo, string[]> {
