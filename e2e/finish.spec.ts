@@ -40,19 +40,26 @@ test('a named quick game enters history, and a guest’s whole game calls no API
   expect(calls).toEqual([]);
 });
 
-test('past players and game names are offered next time', async ({ newDevice }) => {
+test('past players and games are offered next time, under their present names', async ({ newDevice }) => {
   const page = await newDevice();
   await quickGame(page, ['Ana']);
   await score(page, 1);
   await saveResult(page, 'Porch Rummy');
   await button(page, 'Done').click();
+  await page.getByRole('tab', { name: 'New Game' }).click();
+  await button(page, 'Options for Porch Rummy').click();
+  await button(page, 'Edit').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Deck Rummy');
+  await button(page, 'Save').click();
+  await page.getByRole('tab', { name: 'Home' }).click();
   await quickGame(page);
   await header(page, 'Column 2').click();
   await button(page, 'Ana').click();
   await expect(header(page, 'Ana')).toBeVisible();
   await button(page, 'Finish').click();
-  await button(page, 'Porch Rummy').click();
-  await expect(page.getByRole('textbox', { name: 'Game name' })).toHaveValue('Porch Rummy');
+  await button(page, 'Deck Rummy').click();
+  await expect(button(page, 'Porch Rummy')).toBeHidden();
+  await expect(page.getByRole('textbox', { name: 'Game name' })).toHaveValue('Deck Rummy');
 });
 
 test('Finish fills a half-played round with zeros, and breaks a tie', async ({ newDevice }) => {

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { GameRulesButton } from '@/components/group/GameRulesButton';
 import { SyncChip } from '@/components/sync/SyncChip';
 import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Row';
 import { space } from '@/constants/theme';
 import type { GameTable } from '@/hooks/game/useGameTable';
 
@@ -27,24 +28,22 @@ export function GameChips({
   const side = isHigh ? 'High' : 'Low';
   const flip = (): void => void play({ kind: 'direction', winDirection: isHigh ? 'low' : 'high' });
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={{ maxWidth }}
-      contentContainerStyle={styles.chips}
-    >
-      {isScorecard(game) && (
-        <Chip
-          icon={isHigh ? 'arrow-up' : 'arrow-down'}
-          label={isShort ? side : `${side} wins`}
-          aria-label={`${side} wins`}
-          onPress={canScore ? flip : undefined}
-        />
-      )}
-      {/* Before the rules, so that a narrow screen never hides "Offline". */}
-      <SyncChip waiting={waiting} />
-      <GameRulesButton game={game} />
-    </ScrollView>
+    <Row gap={0} style={{ maxWidth }}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+        {isScorecard(game) && (
+          <Chip
+            icon={isHigh ? 'arrow-up' : 'arrow-down'}
+            label={isShort ? side : `${side} wins`}
+            aria-label={`${side} wins`}
+            onPress={canScore ? flip : undefined}
+          />
+        )}
+        {/* Before the rules, so that a narrow screen never hides "Offline". */}
+        <SyncChip waiting={waiting} />
+        {!isShort && <GameRulesButton game={game} />}
+      </ScrollView>
+      {isShort && <GameRulesButton iconOnly game={game} />}
+    </Row>
   );
 }
 

@@ -5,12 +5,13 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Dialog } from '@/components/ui/Dialog';
+import { IconButton } from '@/components/ui/IconButton';
 import { useGroup } from '@/hooks/store/useGroups';
 
 import { RulesCard } from './RulesCard';
 
 /** A chip that shows the group's rules over a board, this game's own first. */
-export function GameRulesButton({ game }: { game: Game }): ReactElement | null {
+export function GameRulesButton({ game, iconOnly }: { game: Game; iconOnly?: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const group = useGroup(game.info.groupId)?.group;
   const [isOpen, setIsOpen] = useState(false);
@@ -19,13 +20,14 @@ export function GameRulesButton({ game }: { game: Game }): ReactElement | null {
   const hasRules = !!currentRules(group);
   if (!hasNotes && !hasRules) return null;
 
+  const Opener = iconOnly ? IconButton : Chip;
   const edit = (): void => {
     setIsOpen(false);
     navigation.navigate('Rules', { groupId: group.id, game: game.name });
   };
   return (
     <>
-      <Chip icon="book-outline" label="House rules" onPress={() => setIsOpen(true)} />
+      <Opener icon="book-outline" label="House rules" onPress={() => setIsOpen(true)} />
       <Dialog
         visible={isOpen}
         title="House rules"

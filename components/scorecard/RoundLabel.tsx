@@ -25,6 +25,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
+    paddingHorizontal: 2,
     justifyContent: 'center',
     borderTopWidth: 1,
     borderColor: colors.line,

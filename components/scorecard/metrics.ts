@@ -13,7 +13,7 @@ export interface GridMetrics {
 
 const MAX_SCALE = 2;
 const MIN_COLUMN = 60;
-const LABELLED_GUTTER = 56;
+const LABELLED_GUTTER = 60;
 /** Every glyph of Space Mono is this share of the font size wide. */
 const GLYPH_WIDTH = 0.62;
 

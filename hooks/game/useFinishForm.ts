@@ -40,9 +40,12 @@ export function useFinishForm(game: Game): FinishForm {
     [library, game, group, tieBreak],
   );
   const ownNames = useMemo(() => {
-    const names = new Set([...summaries, ...(group?.gameTypes ?? [])].map((named) => named.name));
+    const played = summaries.map(
+      ({ groupId, name }) => library.rosterOf(groupId)?.gameNames.today(name) ?? name,
+    );
+    const names = new Set([...played, ...(group?.gameTypes ?? []).map((type) => type.name)]);
     return [...names].filter((known) => known !== QUICK_GAME.name);
-  }, [summaries, group]);
+  }, [library, summaries, group]);
   const nameError = labelSchema.safeParse(name).error?.issues[0]?.message;
 
   return {

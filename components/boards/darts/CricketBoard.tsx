@@ -37,7 +37,7 @@ export function CricketBoard(props: BoardProps<CricketDetail>): ReactElement {
               accessible
               role="img"
               aria-label={`${name}, ${label}, ${count === MARKS_TO_CLOSE ? 'closed' : counted(count, 'mark')}`}
-              style={[sheetStyles.cell, id === throwerId && sheetStyles.up]}
+              style={[sheetStyles.cell, styles.cell, id === throwerId && sheetStyles.up]}
             >
               <CricketMark count={count} color={color} />
             </View>
@@ -73,5 +73,7 @@ export function CricketBoard(props: BoardProps<CricketDetail>): ReactElement {
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
+  // All seven rows fit a small phone, and grow on a larger one.
+  cell: { paddingVertical: 0 },
   label: { width: LABEL_WIDTH, paddingLeft: space.md },
 });
