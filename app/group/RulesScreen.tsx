@@ -8,9 +8,7 @@ import type { ScreenProps } from '../navigation/types';
 export function RulesScreen({ route: { params } }: ScreenProps<'Rules'>): ReactElement {
   return (
     <GroupGate groupId={params.groupId}>
-      {({ group }) => (
-        <RulesEditor group={group} gameName={params.game && group.roster.gameNames.today(params.game)} />
-      )}
+      {({ group }) => <RulesEditor group={group} gameName={params.game} />}
     </GroupGate>
   );
 }

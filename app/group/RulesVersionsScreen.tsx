@@ -12,10 +12,7 @@ export function RulesVersionsScreen({ route: { params } }: ScreenProps<'RulesVer
     <GroupGate groupId={params.groupId}>
       {({ group }) => (
         <Screen bare header={<TopBar title={`${params.game ?? 'House'} rules: versions`} />}>
-          <RulesVersionList
-            group={group}
-            gameName={params.game && group.roster.gameNames.today(params.game)}
-          />
+          <RulesVersionList group={group} gameName={params.game} />
         </Screen>
       )}
     </GroupGate>

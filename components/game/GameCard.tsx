@@ -16,7 +16,7 @@ interface Props {
   summary: GameSummary;
 }
 
-function titleOf({ category, placings }: GameSummary, name: string): string {
+function titleOf({ name, category, placings }: GameSummary): string {
   const sides = placings.map(({ label }) => label).filter(Boolean);
   return category === 'sideline' && sides.length === 2 ? sides.join(' vs ') : name;
 }
@@ -40,7 +40,7 @@ export function GameCard({ summary }: Props): ReactElement {
   return (
     <ListCard
       icon={CATEGORY_ICONS[summary.category]}
-      title={titleOf(summary, (game ?? summary).name)}
+      title={titleOf(summary)}
       subtitle={facts.filter(Boolean).join(' · ')}
       trailing={isActive && isShared && connection === 'online' && <LiveBadge />}
       onPress={() => navigation.navigate('Game', { gameId: summary.id })}

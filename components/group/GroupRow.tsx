@@ -29,7 +29,6 @@ export function GroupRow({ group, isOpen, onPress }: Props): ReactElement {
   const active = summaries.filter(({ status }) => status !== 'finished');
   const live = active.find(({ playedAt }) => Date.now() - playedAt < LIVE_FOR_MS);
   const [latest] = summaries;
-  const { gameNames } = group.roster;
   const counts = [
     counted(activePlayers(group.roster).length, 'player'),
     counted(summaries.length - active.length, 'game'),
@@ -37,9 +36,7 @@ export function GroupRow({ group, isOpen, onPress }: Props): ReactElement {
   ];
   const lines = [
     counts.filter(Boolean).join(' · '),
-    live
-      ? `Playing ${gameNames.today(live.name)}`
-      : latest && `${dayLabel(latest.playedAt)}: ${gameNames.today(latest.name)}`,
+    live ? `Playing ${live.name}` : latest && `${dayLabel(latest.playedAt)}: ${latest.name}`,
     wasOvertaken && 'Your house rules edit was replaced',
   ];
   return (

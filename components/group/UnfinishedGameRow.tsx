@@ -28,7 +28,7 @@ export function UnfinishedGameRow({ summary, canRemove }: Props): ReactElement {
         <IconButton
           disc
           icon="trash-outline"
-          label={`Remove ${(game ?? summary).name} from the group`}
+          label={`Remove ${summary.name} from the group`}
           disabled={!game}
           onPress={() => setIsRemoving(true)}
         />

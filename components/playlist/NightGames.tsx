@@ -32,7 +32,7 @@ export function NightGames({ group, progress }: Props): ReactElement {
   const chosen = slots[menuPosition];
 
   function noteOn({ state, summary, type }: NightSlot): string {
-    const lines = results.find((result) => result.summary.id === summary?.id)?.lines ?? [];
+    const lines = results.find((result) => result.summary === summary)?.lines ?? [];
     const winners = lines.filter(({ place }) => place === 1).map(({ name }) => name);
     if (winners.length > 0) return `${listed(winners)} won`;
     return state === 'upcoming' && (night.isEnded || !type) ? 'Not played' : STATES[state].text;

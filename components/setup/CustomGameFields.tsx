@@ -48,7 +48,7 @@ export function CustomGameFields({ form, homes, editing }: Props): ReactElement 
         <TextField
           label="Name"
           autoCapitalize="words"
-          hint={isRenamed ? 'Its history, stats and house rules take the new name.' : undefined}
+          hint={isRenamed ? `Past games and house rules stay under “${editing.name}”.` : undefined}
           {...bind('name')}
         />
         <ChipChooser

@@ -40,12 +40,9 @@ export function useFinishForm(game: Game): FinishForm {
     [library, game, group, tieBreak],
   );
   const ownNames = useMemo(() => {
-    const played = summaries.map(
-      ({ groupId, name }) => library.rosterOf(groupId)?.gameNames.today(name) ?? name,
-    );
-    const names = new Set([...played, ...(group?.gameTypes ?? []).map((type) => type.name)]);
+    const names = new Set([...summaries, ...(group?.gameTypes ?? [])].map((named) => named.name));
     return [...names].filter((known) => known !== QUICK_GAME.name);
-  }, [library, summaries, group]);
+  }, [summaries, group]);
   const nameError = labelSchema.safeParse(name).error?.issues[0]?.message;
 
   return {

@@ -95,10 +95,9 @@ export class GameFold {
     const outcome = this.rules.outcome(this.state, table);
     const columns = placeColumns(occupied, outcome.standings, this.winDirection, this.tieBreak);
     const givenName = this.givenName && (builtInTypeNamed(this.givenName)?.name ?? this.givenName);
-    const name = this.gameType?.name ?? (givenName || QUICK_GAME.name);
     return {
       type: this.type,
-      name: roster?.gameNames.today(name) ?? name,
+      name: this.gameType?.name ?? (givenName || QUICK_GAME.name),
       status: this.status,
       winDirection: this.winDirection,
       columns,

@@ -76,7 +76,7 @@ export class GameReplay {
     return lastSound?.entryId === entryId ? lastSound.sound : undefined;
   }
 
-  /** With a roster, columns take their players' present names, colours and accounts, and the game its name. */
+  /** With a roster, columns take their players' present names, colours and accounts. */
   game(roster?: Roster): Game {
     const { fold, claims, lateEntries } = this.build();
     const { info, keeper, head } = this;

@@ -16,15 +16,9 @@ export function findGameType(groups: readonly Group[], id: string): GameType | u
   return builtInType(id) ?? groups.flatMap((group) => group.gameTypes).find((type) => type.id === id);
 }
 
-/** By its present name, or failing that by one that it had before. */
 export function findGameTypeNamed(groups: readonly Group[], name: string): GameType | undefined {
-  const listedAs = (group: Group, wanted: string): GameType[] =>
-    group.gameTypes.filter((type) => gameKey(type.name) === gameKey(wanted));
-  return (
-    builtInTypeNamed(name) ??
-    groups.flatMap((group) => listedAs(group, name))[0] ??
-    groups.flatMap((group) => listedAs(group, group.roster.gameNames.today(name)))[0]
-  );
+  const key = gameKey(name);
+  return builtInTypeNamed(name) ?? customTypesOf(groups).find((type) => gameKey(type.name) === key);
 }
 
 /** The type as this group plays it. It keeps its name, and so its history. */

@@ -38,7 +38,6 @@ export const WHOLE_GROUP = '';
 
 export function replayGroup(info: GroupInfo, entries: Iterable<LoggedGroupEntry>): Group {
   const ordered = [...entries].sort(inReplayOrder);
-  const roster = new Roster(info, ordered);
   const houseRules = new Map<string, RulesVersion[]>();
   const gameDefaults = new Map<string, GroupEntryOf<'gameDefaults'>>();
   const playlists = new Map<string, Playlist>();
@@ -48,18 +47,15 @@ export function replayGroup(info: GroupInfo, entries: Iterable<LoggedGroupEntry>
   for (const entry of ordered) {
     switch (entry.kind) {
       case 'houseRules': {
-        const gameName = entry.gameName && roster.gameNames.today(entry.gameName);
-        const key = gameName === undefined ? WHOLE_GROUP : gameKey(gameName);
+        const key = entry.gameName === undefined ? WHOLE_GROUP : gameKey(entry.gameName);
         const versions = houseRules.get(key) ?? [];
-        versions.push(gameName === entry.gameName ? entry : { ...entry, gameName });
+        versions.push(entry);
         houseRules.set(key, versions);
         break;
       }
-      case 'gameDefaults': {
-        const gameName = roster.gameNames.today(entry.gameName);
-        gameDefaults.set(gameKey(gameName), { ...entry, gameName });
+      case 'gameDefaults':
+        gameDefaults.set(gameKey(entry.gameName), entry);
         break;
-      }
       case 'playlist': {
         const id = entry.playlistId;
         const current = playlists.get(id);
@@ -100,7 +96,7 @@ export function replayGroup(info: GroupInfo, entries: Iterable<LoggedGroupEntry>
 
   return {
     ...info,
-    roster,
+    roster: new Roster(info, ordered),
     houseRules,
     gameDefaults,
     playlists: [...playlists.values()],

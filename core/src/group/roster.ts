@@ -2,7 +2,6 @@ import { colorAt } from '../model/colors';
 import { type GroupInfo, isShelfId, type Player, SHELF_SELF } from '../model/group';
 import type { GroupEntry } from '../model/groupEntries';
 import { nameKey } from '../model/names';
-import { GameNames } from './gameNames';
 
 /** How a column or a placing names the people in it. */
 export interface Occupants {
@@ -16,8 +15,6 @@ export interface Occupants {
 export class Roster {
   /** Without those merged into another, in the order that they were added. */
   readonly players: readonly Player[];
-  /** Whatever shows a result with today's players shows it under today's game name too. */
-  readonly gameNames: GameNames;
   private readonly known = new Map<string, Player>();
   private readonly mergedInto = new Map<string, string>();
   private readonly byName = new Map<string, Player>();
@@ -28,7 +25,6 @@ export class Roster {
     private readonly info: GroupInfo,
     entries: readonly GroupEntry[],
   ) {
-    this.gameNames = new GameNames(entries);
     const isShelf = isShelfId(info.id);
     for (const { displayName, color } of isShelf ? info.members : []) {
       this.known.set(SHELF_SELF, {

@@ -39,7 +39,7 @@ export function progressOfNights(group: Group, summaries: readonly GameSummary[]
     const slots = gamesOfPlaylist(group, night).map((type, position): NightSlot => {
       const gameId = night.games.get(position);
       const summary = gameId ? byId.get(gameId) : undefined;
-      const name = summary ? group.roster.gameNames.today(summary.name) : (type?.name ?? DELETED_GAME);
+      const name = summary?.name ?? type?.name ?? DELETED_GAME;
       return { position, name, type, summary, state: stateOf(gameId, summary) };
     });
     const current =

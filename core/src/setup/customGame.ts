@@ -25,15 +25,13 @@ const formSchema = z.object({
 /** The builder's fields, as typed. */
 export type CustomGameForm = z.input<typeof formSchema>;
 
-/** History goes by a game's name, so a name that another listed game has, or had, is refused. */
+/** History goes by a game's name, so a name that is already listed is refused. */
 export function customGameSchema(groups: readonly Group[], editing?: GameType): typeof formSchema {
   const name = nameSchema.superRefine((typed, context) => {
     const key = gameKey(typed);
     if (editing && key === gameKey(editing.name)) return;
     const twin = key === gameKey(QUICK_GAME.name) ? QUICK_GAME : findGameTypeNamed(groups, typed);
-    if (!twin || (editing && gameKey(twin.name) === gameKey(editing.name))) return;
-    const clash = gameKey(twin.name) === key ? 'is already listed' : 'had that name, and keeps its history';
-    context.addIssue(`${twin.name} ${clash}. Play that, or choose another name.`);
+    if (twin) context.addIssue(`${twin.name} is already listed. Play that, or choose another name.`);
   });
   return formSchema.extend({ name });
 }
@@ -69,16 +67,7 @@ function unlist(library: Library, group: Group, type: GameType | undefined): voi
   }
 }
 
-/** Tells a home that does not list a game of its new name, for the sake of the games played there. */
-function noteRename(library: Library, group: Group, type: GameType, name: string): void {
-  const id = library.platform.newId();
-  void library.appendGroup(
-    group.id,
-    [type.name, name].map((name) => ({ kind: 'gameType', gameType: { ...type, id, name }, deleted: true })),
-  );
-}
-
-/** Lists the game in exactly the chosen homes. Games already played keep their rules, and take its new name. */
+/** Lists the game in exactly the chosen homes. Games already played carry their own copy and stay as they are. */
 export function saveCustomGame(library: Library, form: CustomGameForm, editing?: GameType): GameType {
   const groups = groupsOf(library);
   const { homeIds, ...fields } = parseOrRefuse(customGameSchema(groups, editing), form);
@@ -95,13 +84,7 @@ export function saveCustomGame(library: Library, form: CustomGameForm, editing?:
     return copies;
   });
   if (!saved) throw new Refusal('not_found', 'That group is no longer on this device. Choose another.');
-  for (const group of groups.filter((group) => !homes.includes(group))) {
-    unlist(library, group, editing);
-    // A group's game can be played for no group, which does not list it on the shelf.
-    const mayHavePlayed = group.id === library.shelfId || copiesIn(group, editing).length > 0;
-    if (editing && editing.name !== saved.name && mayHavePlayed)
-      noteRename(library, group, editing, saved.name);
-  }
+  for (const group of groups) if (!homes.includes(group)) unlist(library, group, editing);
   return saved;
 }
 

@@ -25,7 +25,7 @@ export interface ResultLine {
   place: number | null;
 }
 
-/** A game under its present name, with its columns resolved to people, best first. */
+/** A game with its columns resolved to people, best first. */
 export interface GameResult {
   summary: GameSummary;
   lines: ResultLine[];
@@ -58,8 +58,7 @@ export function resultOf(summary: GameSummary, roster: Roster | undefined): Game
     const name = (keepsLabel && label) || people[0]?.name || `Column ${index + 1}`;
     return { columnId, name, color: people[0]?.color ?? colorAt(index), people, total, place };
   });
-  const name = roster?.gameNames.today(summary.name) ?? summary.name;
-  return { summary: name === summary.name ? summary : { ...summary, name }, lines: byPlace(lines) };
+  return { summary, lines: byPlace(lines) };
 }
 
 /** Summaries and rosters never change, and several screens ask for the same long history. */

@@ -195,13 +195,16 @@ describe('finishing', () => {
     expect(library.groups.get().get(library.shelfId)?.group.gameTypes).toMatchObject([{ name: 'Oh Hell!' }]);
   });
 
-  it('lists a renamed type once, under its new name, when its old name is played again', async () => {
+  it('does not overwrite a renamed type when its old name is played again', async () => {
     const { library } = await openGuest();
     const groupId = createGroup(library, 'Friday Table');
     const farkle = shareGameType(library, groupId, { ...QUICK_GAME, id: 'farkle', name: 'Farkle' });
     await library.appendGroup(groupId, [{ kind: 'gameType', gameType: { ...farkle, name: 'Zilch' } }]);
     startGame(library, { ...QUICK_SETUP, gameType: farkle, groupId });
-    expect(library.groups.get().get(groupId)?.group.gameTypes).toMatchObject([{ name: 'Zilch' }]);
+    expect(library.groups.get().get(groupId)?.group.gameTypes).toMatchObject([
+      { name: 'Zilch' },
+      { name: 'Farkle' },
+    ]);
   });
 
   it('matches typed names to the roster and adds the new ones', async () => {
