@@ -1,10 +1,12 @@
 import { type Board, formatNumber } from '@game-night/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { colors, radius, size, space } from '@/constants/theme';
 import { linesOf } from '@/utils/liveView';
+
+import { LiveCell } from './LiveCell';
 
 interface Props {
   board: Board;
@@ -25,7 +27,7 @@ export function LiveSheet({ board, myColumnId }: Props): ReactElement {
     NAME_WIDTH * fontScale,
     Math.min(width, size.contentWidth) / PLAYERS_IN_VIEW - size.touch,
   );
-  const cell = [styles.cell, { height: ROW_HEIGHT * Math.max(fontScale, 1) }];
+  const cell = useMemo(() => [styles.cell, { height: ROW_HEIGHT * Math.max(fontScale, 1) }], [fontScale]);
   const labels = ['', ...board.rows.map(({ label }) => label), 'Total'];
 
   return (
@@ -62,17 +64,7 @@ export function LiveSheet({ board, myColumnId }: Props): ReactElement {
                 )}
               </View>
               {board.rows.map(({ label, cells }, row) => (
-                <View
-                  key={row}
-                  accessible
-                  role="group"
-                  aria-label={`${column.label}, ${label}: ${cells[index] || 'blank'}`}
-                  style={cell}
-                >
-                  <AppText variant="score" numberOfLines={1}>
-                    {cells[index]}
-                  </AppText>
-                </View>
+                <LiveCell key={row} place={`${column.label}, ${label}`} text={cells[index]} style={cell} />
               ))}
               <View style={[cell, styles.end]}>
                 <AppText variant="score" color={leads ? colors.gold : undefined}>
