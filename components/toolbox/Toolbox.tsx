@@ -36,6 +36,7 @@ interface Props {
 export function Toolbox({ names, groupId }: Props): ReactElement {
   const { height } = useWindowDimensions();
   const [tool, setTool] = useState<Tool>('timer');
+  const [opened, setOpened] = useState<ReadonlySet<Tool>>(new Set([tool]));
   const players = useDrawPlayers(names, groupId);
   // A draw's result is cleared when its players change.
   const drawKey = players.playing.join('\n');
@@ -55,16 +56,19 @@ export function Toolbox({ names, groupId }: Props): ReactElement {
         label="Tool"
         options={TOOLS}
         value={tool}
-        onChange={setTool}
+        onChange={(chosen) => {
+          setTool(chosen);
+          setOpened(new Set([...opened, chosen]));
+        }}
       />
-      {/* Every tool stays mounted, so that a roll or a sum is still there after a look at another. */}
+      {/* A tool stays mounted once opened, so that a roll or a sum is still there after a look at another. */}
       {TOOLS.map(({ value }) => (
         <View key={value} style={value === tool ? styles.shown : styles.hidden}>
-          {panels[value]}
+          {opened.has(value) && panels[value]}
         </View>
       ))}
       <View style={tool === 'spinner' || tool === 'teams' ? styles.shown : styles.hidden}>
-        <DrawPlayersCard players={players} />
+        {(opened.has('spinner') || opened.has('teams')) && <DrawPlayersCard players={players} />}
       </View>
     </>
   );
