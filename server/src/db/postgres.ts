@@ -1,10 +1,11 @@
 import { Socket } from 'node:net';
-import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient, sql } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Database, NoticeListener } from './database';
 import { migrate } from './migrations';
 import type { Notice } from './notices';
-import { MOST_VALUES, prepared } from './prepared';
+import { withPipelining } from './pipeline';
+import { prepared } from './prepared';
 import type { Db, Tables } from './schema';
 
 const CHANNEL = 'game_night';
@@ -29,28 +30,6 @@ function socketThatGivesUp(): Socket {
   return socket.setTimeout(SILENCE_MS, () => socket.destroy(new Error('PostgreSQL did not answer in time.')));
 }
 
-const statementNames = new Map<string, string>();
-
-/** A connection parses and plans a named statement once, which is most of what a short query costs. */
-function named(text: string, values: unknown[]): pg.QueryConfig {
-  if (values.length === 0 || values.length > MOST_VALUES) return { text, values };
-  const name = statementNames.get(text) ?? `s${statementNames.size}`;
-  statementNames.set(text, name);
-  return { name, text, values };
-}
-
-function withNamedStatements(pool: pg.Pool): PostgresPool {
-  return {
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]): Promise<unknown> => client.query(named(text, values));
-      // Kysely's type also has a form for cursors, which nothing here uses.
-      return { query, release: client.release } as PostgresPoolClient;
-    },
-    end: () => pool.end(),
-  };
-}
-
 /** Takes the payloads as one JSON array. */
 const publish = prepared((db, payloads: string) =>
   db.selectNoFrom(sql`pg_notify(${sql.lit(CHANNEL)}, json_array_elements_text(${payloads}))`.as('sent')),
@@ -65,10 +44,10 @@ export class PostgresDatabase implements Database {
   private constructor(private readonly config: pg.ClientConfig) {
     const types = new pg.TypeOverrides();
     types.setTypeParser(pg.types.builtins.INT8, Number);
-    const pool = new pg.Pool({ ...config, types, stream: socketThatGivesUp });
+    const pool = new pg.Pool({ ...config, types, pipeline: true, stream: socketThatGivesUp });
     // A broken connection fails its query. Unheard, the same error would also end the process.
     pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
-    this.db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: withNamedStatements(pool) }) });
+    this.db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: withPipelining(pool) }) });
   }
 
   static async open(connectionString: string): Promise<PostgresDatabase> {

@@ -134,6 +134,20 @@ describe.runIf(HAS_POSTGRES)('two nodes on PostgreSQL', () => {
     expect(await ana.totals(gameId)).toEqual([0, 3]);
   });
 
+  test('a statement that fails after it was held back fails its write, which stores nothing', async () => {
+    const mark = (id: string, count: number) => ({ groupId: 'held', count, id });
+    const store = (...marks: ReturnType<typeof mark>[]) =>
+      near.database.write(async (db) => {
+        for (const each of marks) await db.insertInto('feedMarks').values(each).execute();
+      });
+    await expect(store(mark('lost', 1), mark('clash', 1), mark('after', 2))).rejects.toThrow(/duplicate key/);
+    await store(mark('kept', 1));
+    const stored = await far.database.read((db) =>
+      db.selectFrom('feedMarks').select('id').where('groupId', '=', 'held').execute(),
+    );
+    expect(stored).toEqual([{ id: 'kept' }]);
+  });
+
   test('a node that loses LISTEN closes its sockets, and serves them again once it hears', async () => {
     const [ana] = await signUp(near, 'Ana');
     const gameId = await ana.newGame();
