@@ -70,15 +70,20 @@ export async function releaseGame(library: Library, log: GameLog, keepsOwnWork: 
   return copyId !== undefined;
 }
 
+/** The logs on this device that are in a group, or on their way into or out of it. */
+export function gamesHeldIn({ games }: Library, groupId: string): string[] {
+  const leaving = [...games.opened.values()].filter((log) => log.state.info?.groupId === groupId);
+  const ids = new Set([...games.idsIn(groupId), ...leaving.map((log) => log.id)]);
+  return [...ids].filter((id) => games.isHeld(id) || games.opened.has(id));
+}
+
 /** Removes a group and its games from the device. Returns how many were kept as personal copies. */
 export async function releaseGroup(library: Library, group: GroupLog): Promise<number> {
   const { games } = library;
-  const leaving = [...games.opened.values()].filter((log) => log.state.info?.groupId === group.id);
   // If this is cut short and the membership comes back, the games that were dropped must be read again.
   games.index.cursors.set(group.id, LOST_CURSOR);
   let kept = 0;
-  for (const id of new Set([...games.idsIn(group.id), ...leaving.map((log) => log.id)])) {
-    if (!games.isHeld(id) && !games.opened.has(id)) continue;
+  for (const id of gamesHeldIn(library, group.id)) {
     const log = await games.load(id);
     const hadNotArrived = log.state.info && log.state.info.groupId !== group.id;
     if (hadNotArrived) await library.announce(id, log.record([{ state: { move: null } }]));

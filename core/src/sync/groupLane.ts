@@ -2,11 +2,12 @@ import { isShelfId } from '../model/group';
 import type { Refusal } from '../model/refusal';
 import { counted } from '../model/wording';
 import type { GroupLog } from '../store/groupLog';
-import { releaseGroup } from '../store/handover';
+import { gamesHeldIn, releaseGroup } from '../store/handover';
 import { isFinalRefusal, type SyncContext } from './context';
 import { exchange } from './exchange';
 
 const RECENT_GAMES = 50;
+const LONGEST_PAGE = 500;
 
 /** After a restore, each log held here is checked against the server's, and other summaries are read anew. */
 async function distrustGames({ library, lanes }: SyncContext, groupId: string | null): Promise<void> {
@@ -52,11 +53,24 @@ async function readChanges(context: SyncContext, id: string): Promise<void> {
   }
 }
 
-async function answerRefusal(
-  { library, lanes }: SyncContext,
-  log: GroupLog,
-  refusal: Refusal,
-): Promise<void> {
+/** A game that left the group while this device was not listening must be neither copied nor dropped with it. */
+async function findMovedGames({ library, call, lanes }: SyncContext, lostId: string): Promise<void> {
+  const { games } = library;
+  const held = new Set(gamesHeldIn(library, lostId));
+  for (let before: string | null | undefined; held.size > 0 && before !== null;) {
+    const page = await call('listGames', { query: { before, limit: LONGEST_PAGE } });
+    for (const { id, groupId } of page.games.filter((summary) => held.has(summary.id))) {
+      const log = await games.load(id);
+      if (log.state.info?.groupId !== lostId) continue;
+      log.receiveInfo({ ...log.state.info, groupId });
+      lanes.kick(id);
+    }
+    before = page.next;
+  }
+}
+
+async function answerRefusal(context: SyncContext, log: GroupLog, refusal: Refusal): Promise<void> {
+  const { library, lanes } = context;
   const { info, uploaded } = log.state;
   if (refusal.code === 'not_found' && uploaded && info?.ownerId === library.user.id) {
     // The server was restored from before the group began.
@@ -64,6 +78,7 @@ async function answerRefusal(
     return lanes.kick(log.id);
   }
   if (refusal.code !== 'forbidden' && refusal.code !== 'deleted') return log.park(refusal.message);
+  await findMovedGames(context, log.id);
   const kept = await releaseGroup(library, log);
   const cause =
     refusal.code === 'deleted' ? `${info?.name} was deleted.` : `You are no longer in ${info?.name}.`;

@@ -167,6 +167,27 @@ it('leaves a member who was removed while offline a personal copy, unsent scores
   ]);
 });
 
+it('makes no copy of a game that was taken out of the group before its keeper left', async () => {
+  const id = await startShared(ben);
+  await score(ben, id, 0, 1, 4);
+  await finishGame(libraryOf(ben), viewOn(ben, id).game!, {});
+  ben.show('another');
+  await wait(3_000);
+  goOffline(ben);
+  const tablet = world.phones[2];
+  await settled(tablet.signIn(ben.person));
+  await settled(tablet.device!.online(null, 'moveGame', { params: { id }, body: { groupId: null } }));
+  const params = { id: groupId, userId: ben.person.id };
+  await settled(tablet.device!.online(groupId, 'removeMember', { params }));
+  goOnline(ben);
+  await wait(3_000);
+
+  for (const phone of [ben, tablet]) {
+    expect(libraryOf(phone).games.index.summaries.get()).toMatchObject([{ id, groupId: null }]);
+  }
+  expect(totalsOn(ben, id)).toEqual([4, 0]);
+});
+
 it('keeps the first phone’s unsent scores after a take-over, without counting one twice', async () => {
   const id = await startShared();
   goOffline(ana);
