@@ -7,24 +7,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { colors, size, space } from '@/constants/theme';
 import type { EntryState, ScoreEntry } from '@/hooks/game/ScoreEntry';
-import { useWatchedPart } from '@/hooks/store/useWatched';
+import { useWatchedAfterPaint, useWatchedPart } from '@/hooks/store/useWatched';
 
-import { EntryText } from './EntryText';
 import { TypedSum } from './TypedSum';
 
 interface Props {
   entry: ScoreEntry;
   onHide: (() => void) | undefined;
-}
-
-function nameOf({ game, cursor }: EntryState): string {
-  return game.columns.find(({ id }) => id === cursor?.columnId)?.name ?? 'Tap a cell to change it';
-}
-
-function roundOf({ game, cursor }: EntryState): string {
-  if (!cursor) return '';
-  const caption = roundCaption(game.type, cursor.round);
-  return `\u00a0· round ${cursor.round}${caption ? ` · ${caption}` : ''}`;
 }
 
 function isPastLimit({ typed }: EntryState): boolean {
@@ -33,7 +22,8 @@ function isPastLimit({ typed }: EntryState): boolean {
 
 export const KeypadDisplay = memo(function KeypadDisplay({ entry, onHide }: Props): ReactElement {
   const isTooLarge = useWatchedPart(entry.state, isPastLimit);
-  const isClearable = useWatchedPart(entry.state, ({ saved }) => saved !== undefined);
+  const { game, cursor, saved } = useWatchedAfterPaint(entry.place);
+  const caption = cursor && roundCaption(game.type, cursor.round);
   return (
     <Row gap={0} style={[styles.display, !onHide && styles.inset]}>
       {onHide && <IconButton icon="chevron-down" label="Hide keypad" onPress={onHide} />}
@@ -43,12 +33,16 @@ export const KeypadDisplay = memo(function KeypadDisplay({ entry, onHide }: Prop
         </AppText>
       ) : (
         <Row gap={0} style={styles.words}>
-          <EntryText entry={entry} textOf={nameOf} variant="label" style={styles.name} />
-          <EntryText entry={entry} textOf={roundOf} variant="small" muted style={styles.round} />
+          <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
+            {game.columns.find(({ id }) => id === cursor?.columnId)?.name ?? 'Tap a cell to change it'}
+          </AppText>
+          <AppText variant="small" muted numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.round}>
+            {cursor && `\u00a0· round ${cursor.round}${caption ? ` · ${caption}` : ''}`}
+          </AppText>
         </Row>
       )}
       <TypedSum entry={entry} />
-      {isClearable && (
+      {saved !== undefined && (
         <IconButton icon="close-circle-outline" label="Clear score" onPress={() => entry.press('clear')} />
       )}
     </Row>
