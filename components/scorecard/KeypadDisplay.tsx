@@ -1,4 +1,4 @@
-import { formatNumber, LIMITS, roundCaption, typedScore } from '@game-night/core';
+import { formatNumber, LIMITS, roundTitle, typedScore } from '@game-night/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -23,7 +23,6 @@ function isPastLimit({ typed }: EntryState): boolean {
 export const KeypadDisplay = memo(function KeypadDisplay({ entry, onHide }: Props): ReactElement {
   const isTooLarge = useWatchedPart(entry.state, isPastLimit);
   const { game, cursor, saved } = useWatchedAfterPaint(entry.place);
-  const caption = cursor && roundCaption(game.type, cursor.round);
   return (
     <Row gap={0} style={[styles.display, !onHide && styles.inset]}>
       {onHide && <IconButton icon="chevron-down" label="Hide keypad" onPress={onHide} />}
@@ -37,7 +36,7 @@ export const KeypadDisplay = memo(function KeypadDisplay({ entry, onHide }: Prop
             {game.columns.find(({ id }) => id === cursor?.columnId)?.name ?? 'Tap a cell to change it'}
           </AppText>
           <AppText variant="small" muted numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.round}>
-            {cursor && `\u00a0· round ${cursor.round}${caption ? ` · ${caption}` : ''}`}
+            {cursor && `\u00a0· ${roundTitle(game.type, cursor.round)}`}
           </AppText>
         </Row>
       )}

@@ -44,10 +44,15 @@ export function roundLabel(type: GameType, round: number): string {
   return label ? `${round} · ${label}` : String(round);
 }
 
-/** "7s wild" */
-export function roundCaption(type: GameType, round: number): string | undefined {
+export function hasHoles(type: GameType | undefined): boolean {
+  return type?.roundCaption === 'hole {}';
+}
+
+/** "round 5 · 7s wild", or "hole 5". */
+export function roundTitle(type: GameType, round: number): string {
   const label = shortLabel(type, round);
-  return type.roundCaption?.replace('{}', () => label ?? String(round)) ?? label;
+  const caption = type.roundCaption?.replace('{}', () => label ?? String(round)) ?? label;
+  return [!hasHoles(type) && `round ${round}`, caption].filter(Boolean).join(' · ');
 }
 
 function setCell(state: ScorecardState, move: Extract<Move, { kind: 'score' }>, table: Table): void {

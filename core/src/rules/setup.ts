@@ -5,6 +5,7 @@ import { LIMITS } from '../model/limits';
 import { builtInType } from './catalogue';
 import { numberOption, switchOption, withOption } from './options';
 import { type RulesKey, rulesKeyOf } from './registry';
+import { hasHoles } from './scorecard';
 
 export interface PlayerRange {
   min: number;
@@ -111,7 +112,7 @@ export function playerRange(type: GameType): PlayerRange {
 function scorecardSettings(type: GameType): Setting[] {
   const preset = builtInType(type.id);
   if (preset?.options?.deck) return [];
-  if (preset?.roundCaption === 'hole {}') return [HOLES];
+  if (hasHoles(preset)) return [HOLES];
   if (preset?.targetScore) return [wholeNumber('targetScore', 'Target score')];
   if (preset?.rounds) return [wholeNumber('rounds', 'Rounds')];
   return [wholeNumber('targetScore', 'Target score', true), wholeNumber('rounds', 'Rounds', true)];

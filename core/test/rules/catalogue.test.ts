@@ -5,7 +5,7 @@ import {
   gameTypeSchema,
   playerRange,
   QUICK_GAME,
-  roundCaption,
+  roundTitle,
   rulesKeyOf,
   type Setting,
   settingsOf,
@@ -82,12 +82,15 @@ describe('scorecard presets', () => {
   });
 
   it.each([
-    ['five-crowns', 11, 'Ks wild'],
-    ['hearts', 5, 'pass: left'],
-    ['mexican-train', 13, 'engine 0'],
-    ['hand-and-foot', 2, 'opening meld 90'],
-  ])('%s calls round %i "%s"', (id, round, caption) => {
-    expect(roundCaption(typeOf(id), round)).toBe(caption);
+    ['five-crowns', 11, 'round 11 · Ks wild'],
+    ['hearts', 5, 'round 5 · pass: left'],
+    ['mexican-train', 13, 'round 13 · engine 0'],
+    ['hand-and-foot', 2, 'round 2 · opening meld 90'],
+    ['golf', 3, 'hole 3'],
+    ['frisbee-golf', 18, 'hole 18'],
+    ['scrabble', 2, 'round 2'],
+  ])('%s calls round %i "%s"', (id, round, title) => {
+    expect(roundTitle(typeOf(id), round)).toBe(title);
   });
 });
 
