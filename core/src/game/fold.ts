@@ -36,7 +36,7 @@ export class GameFold {
   private readonly type: GameType;
   private readonly rules: Rules<unknown, unknown>;
   private readonly state: unknown;
-  private readonly seating = new Seating();
+  private readonly seating: Seating;
   private winDirection: WinDirection;
   private status: GameStatus = 'active';
   private givenName = '';
@@ -46,6 +46,7 @@ export class GameFold {
 
   constructor(private readonly gameType: GameInfo['gameType']) {
     this.type = gameType ?? QUICK_GAME;
+    this.seating = new Seating(this.type.category);
     this.rules = rulesFor(this.type);
     this.state = this.rules.start(this.type);
     this.winDirection = this.type.winDirection;

@@ -1,7 +1,12 @@
 import { colorAt } from '../model/colors';
 import type { GameEntryOf } from '../model/gameEntries';
+import type { Category } from '../model/gameType';
 import { LIMITS } from '../model/limits';
 import type { SeatedColumn } from './types';
+
+export function unnamedColumn(category: Category, position: number): string {
+  return `${category === 'sideline' ? 'Team' : 'Column'} ${position + 1}`;
+}
 
 /** A game's columns, folded from its `column` and `order` entries. */
 export class Seating {
@@ -9,6 +14,8 @@ export class Seating {
   columns: readonly SeatedColumn[] = [];
   /** Removed columns too, which keep their number and can come back. */
   private readonly known = new Map<string, { column: SeatedColumn; position: number }>();
+
+  constructor(private readonly category: Category) {}
 
   change(entry: GameEntryOf<'column'>): void {
     const id = entry.columnId;
@@ -23,7 +30,7 @@ export class Seating {
     const partnerIds = entry.partnerIds ?? before?.partnerIds ?? [];
     const column: SeatedColumn = {
       id,
-      name: teamName || label || `Column ${position + 1}`,
+      name: teamName || label || unnamedColumn(this.category, position),
       isNamed: Boolean(teamName || label || playerId || partnerIds.length),
       label,
       teamName,

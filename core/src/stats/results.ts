@@ -1,4 +1,5 @@
 import { byPlace } from '../game/placings';
+import { unnamedColumn } from '../game/seating';
 import type { Roster } from '../group/roster';
 import { colorAt } from '../model/colors';
 import type { GameSummary, Placing } from '../model/game';
@@ -55,7 +56,7 @@ export function resultOf(summary: GameSummary, roster: Roster | undefined): Game
     const { columnId, label, total, place, partnerIds } = placing;
     const people = peopleIn(placing, index, roster);
     const keepsLabel = partnerIds !== undefined || summary.category === 'sideline';
-    const name = (keepsLabel && label) || people[0]?.name || `Column ${index + 1}`;
+    const name = (keepsLabel && label) || people[0]?.name || unnamedColumn(summary.category, index);
     return { columnId, name, color: people[0]?.color ?? colorAt(index), people, total, place };
   });
   return { summary, lines: byPlace(lines) };

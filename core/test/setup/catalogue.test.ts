@@ -6,11 +6,15 @@ import {
   earlierOpponents,
   type GameSummary,
   QUICK_GAME,
+  resultOf,
   searchCatalogue,
   sidelineSetup,
   sidesSchema,
+  startGame,
+  summarize,
   typedNumber,
 } from '../../src';
+import { gameIn, openGuest } from '../store/guest';
 import { preset } from './club';
 
 const BELOTE = { ...QUICK_GAME, id: 'b', name: 'Bélote', builtIn: false };
@@ -92,6 +96,17 @@ test('a team cannot play itself, but both sides may be unnamed', () => {
   const sides = { season: '', isHome: true };
   expect(sidesSchema.safeParse({ ...sides, team: 'Hawks', opponent: ' hawks' }).success).toBe(false);
   expect(sidesSchema.safeParse({ ...sides, team: '', opponent: '' }).success).toBe(true);
+});
+
+test('an unnamed side is a team, on the board and in its result', async () => {
+  const { library } = await openGuest();
+  const sides = { team: 'Hawks', opponent: '', season: '', isHome: true };
+  const id = startGame(library, sidelineSetup(preset('soccer'), null, sides));
+  const [hawks] = (await gameIn(library, id)).columns;
+  await library.appendGame(id, [{ kind: 'point', columnId: hawks!.id, value: 1 }]);
+  const game = await gameIn(library, id);
+  expect(game.columns.map(({ name }) => name)).toEqual(['Hawks', 'Team 2']);
+  expect(resultOf(summarize(game), undefined).lines.map(({ name }) => name)).toEqual(['Hawks', 'Team 2']);
 });
 
 test('offers the team’s own earlier opponents first, each once', () => {
