@@ -33,6 +33,14 @@ async function sendMove(context: SyncContext, log: GameLog): Promise<void> {
   void log.record([{ state: { info: moved, move: log.state.move === move ? null : log.state.move } }]);
 }
 
+/** An answer may arrive after the game has left this device, and must not bring it back. */
+function whileHeld({ library, lanes, call }: SyncContext, log: GameLog): SyncContext {
+  const checkHeld = (): void => {
+    if (log.gone) throw new Error('The game has left this device.');
+  };
+  return { library, lanes, call: (name, input) => call(name, input).finally(checkHeld) };
+}
+
 async function send(context: SyncContext, log: GameLog): Promise<void> {
   const { call } = context;
   const { info, uploaded } = log.state;
@@ -43,15 +51,9 @@ async function send(context: SyncContext, log: GameLog): Promise<void> {
     await call('createGame', { body: info });
     void log.record([{ state: { uploaded: true } }]);
   }
-  // A reply may arrive after the game has left this device, and must not bring it back.
-  const whileHeld = async <Reply>(reply: Promise<Reply>): Promise<Reply> => {
-    const page = await reply;
-    if (log.gone) throw new Error('The game has left this device.');
-    return page;
-  };
   await exchange(log, {
     push: (entries) => call('appendGameEntries', { params, body: { entries } }),
-    pull: (query) => whileHeld(call('readGameEntries', { params, query })),
+    pull: (query) => call('readGameEntries', { params, query }),
   });
   await sendMove(context, log);
 }
@@ -82,13 +84,14 @@ export async function syncGame(context: SyncContext, id: string): Promise<void> 
   const log = await context.library.games.load(id);
   if (log.gone) return;
   if (log.state.deleted) return sendDeletion(context, log);
+  const held = whileHeld(context, log);
   try {
-    await send(context, log).catch(async (error: unknown) => {
+    await send(held, log).catch(async (error: unknown) => {
       const groupId = log.state.info?.groupId;
       if (!groupId || !isRefusal(error, 'forbidden', 'deleted', 'not_found')) throw error;
       // The cause may be the group's: its lane keeps copies of this user's games, or sends it again.
       await context.lanes.finish(groupId);
-      if (!log.gone) await send(context, log);
+      if (!log.gone) await send(held, log);
     });
     log.park(undefined);
     log.isChecked = true;

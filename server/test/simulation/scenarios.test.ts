@@ -188,6 +188,25 @@ it('makes no copy of a game that was taken out of the group before its keeper le
   expect(totalsOn(ben, id)).toEqual([4, 0]);
 });
 
+it('lets no late reply bring back a game that a personal copy has replaced', async () => {
+  const id = await startShared(ben);
+  await score(ben, id, 0, 1, 4);
+  await wait();
+  // The pass reads the log, and then sends the move. Each reply takes five seconds.
+  ben.network.replyLag = 5_000;
+  await libraryOf(ben).moveGame(id, groupId);
+  await wait(6_000);
+  ben.network.replyLag = 0;
+  const params = { id: groupId, userId: ben.person.id };
+  await settled(ana.device!.online(groupId, 'removeMember', { params }));
+  await wait(6_000);
+
+  const { phase, replacedBy } = viewOn(ben, id);
+  expect(phase).toBe('gone');
+  expect(libraryOf(ben).games.index.summaries.get()).toMatchObject([{ id: replacedBy }]);
+  expect(totalsOn(ben, replacedBy!)).toEqual([4, 0]);
+});
+
 it('keeps the first phone’s unsent scores after a take-over, without counting one twice', async () => {
   const id = await startShared();
   goOffline(ana);
