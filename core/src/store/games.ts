@@ -56,10 +56,13 @@ export class Games {
     const log = new GameLog(id, this.userId, this.disk, this.rosterOf);
     log.isLoaded = !this.isHeld(id);
     this.opened.set(id, log);
+    let owedBefore = 0;
     log.changed.subscribe(() => {
-      // With more to send, what the server last reported no longer vouches for this log.
+      // With something new to send, what the server last reported no longer vouches for this log.
+      const owed = log.unsent.size + (log.state.move ? 1 : 0);
       const row = this.index.rows.get(id);
-      if (row?.serverHead && log.unsent.size > 0) this.index.set(id, { ...row, serverHead: 0 });
+      if (row?.serverHead && owed > owedBefore) this.index.set(id, { ...row, serverHead: 0 });
+      owedBefore = owed;
       this.settleSoon(log);
     });
     return log;
@@ -137,7 +140,7 @@ export class Games {
   }
 
   /**
-   * A user's own scores stay pending until the group's changes report them finished. From then on those
+   * A log stays pending until the group's changes report its game finished. From then on those
    * changes would expose a restored server; until then only the log's own cursor can.
    */
   private isAtRest(log: GameLog): boolean {
@@ -145,8 +148,7 @@ export class Games {
     if (this.userId === GUEST_ID) return true;
     if (!log.isChecked || log.owesServer || log.refused.size > 0) return false;
     const row = this.index.rows.get(log.id);
-    const isReported = row?.summary.status === 'finished' && row.serverHead === log.cursor.after;
-    return isReported || ![...log.entries.values()].some((entry) => entry.authorId === this.userId);
+    return row?.summary.status === 'finished' && row.serverHead === log.cursor.after;
   }
 
   /** Drops the oldest logs that the server holds whole. Their summaries stay. */

@@ -3,6 +3,9 @@ import { Refusal } from '../model/refusal';
 import type { Library } from '../store/library';
 import type { Lanes } from './lanes';
 
+/** The lane for the profile and the list of groups. No log can have this id. */
+export const ACCOUNT_LANE = '/account';
+
 /** What a lane's pass works with. `call` speaks for one session, and rejects once that has ended. */
 export interface SyncContext {
   library: Library;

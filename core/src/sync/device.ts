@@ -8,6 +8,7 @@ import { adoptGuestData, hasOwnData } from '../store/handover';
 import { Library, type LibraryPlatform } from '../store/library';
 import { Preferences } from '../store/preferences';
 import { Watchable } from '../store/watchable';
+import { ACCOUNT_LANE } from './context';
 import {
   type Account,
   accountPrefix,
@@ -17,7 +18,7 @@ import {
   readDeviceRecord,
   RECORD_KEY,
 } from './deviceRecord';
-import { ACCOUNT_LANE, Syncer } from './syncer';
+import { Syncer } from './syncer';
 
 export interface DevicePlatform extends LibraryPlatform {
   transport: Transport;

@@ -15,6 +15,8 @@ export interface LogPage<Entry, Info> {
 export interface LogEndpoint<Entry, Info> {
   push(entries: Entry[]): Promise<unknown>;
   pull(query: LogCursor & { limit: number }): Promise<LogPage<Entry, Info>>;
+  /** Whether the refusal of one entry holds for a later one too, which then needs no request of its own. */
+  sharesRefusal?(refusal: Refusal, refused: Entry, later: Entry): boolean;
 }
 
 const PAGE_ENTRIES = 2_000;
@@ -30,6 +32,19 @@ function nextBatch<Entry>(unsent: Iterable<Entry>): Entry[] {
     batch.push(entry);
   }
   return batch;
+}
+
+/** The entry that a refusal names, and the run after it that shares its cause. Throws one that names none. */
+function refusedIn<Entry extends Stamped, Info>(
+  batch: readonly Entry[],
+  refusal: Refusal,
+  endpoint: LogEndpoint<Entry, Info>,
+): Entry[] {
+  const named = batch.find(({ id }) => id === refusal.entryId);
+  if (!named) throw refusal;
+  const rest = batch.slice(batch.indexOf(named));
+  const end = rest.findIndex((later) => later !== named && !endpoint.sharesRefusal?.(refusal, named, later));
+  return end === -1 ? rest : rest.slice(0, end);
 }
 
 /** Says whether the server turned out to have lost entries. */
@@ -58,15 +73,15 @@ export async function exchange<Entry extends Stamped, Info>(
 ): Promise<void> {
   do {
     const batch = nextBatch(log.unsent.values());
-    let refused: { refuse: string; reason: string } | undefined;
+    let refused: { refuse: string; reason: string }[] = [];
     try {
       if (batch.length > 0) await endpoint.push(batch);
     } catch (error) {
-      if (!(error instanceof Refusal) || !batch.some(({ id }) => id === error.entryId)) throw error;
-      refused = { refuse: error.entryId ?? '', reason: error.message };
+      if (!(error instanceof Refusal)) throw error;
+      refused = refusedIn(batch, error, endpoint).map(({ id }) => ({ refuse: id, reason: error.message }));
     }
     // A restored server may refuse an entry only because it lacks an earlier one, which goes next.
     const wasReset = await pull(log, endpoint);
-    if (refused && !wasReset) void log.record([refused]);
+    if (refused.length > 0 && !wasReset) void log.record(refused);
   } while (log.unsent.size > 0);
 }

@@ -1,3 +1,4 @@
+import type { GameEntry } from '../model/gameEntries';
 import { isRefusal, type Refusal } from '../model/refusal';
 import type { GameLog } from '../store/gameLog';
 import { releaseGame } from '../store/handover';
@@ -33,6 +34,12 @@ async function sendMove(context: SyncContext, log: GameLog): Promise<void> {
   void log.record([{ state: { info: moved, move: log.state.move === move ? null : log.state.move } }]);
 }
 
+/** Only a term's keeper can score in it. Anyone can claim, and a take-over is judged by itself. */
+function sharesRefusal({ code }: Refusal, refused: GameEntry, later: GameEntry): boolean {
+  const needsKeeper = ({ kind }: GameEntry): boolean => kind !== 'claim' && kind !== 'takeover';
+  return code === 'not_keeper' && refused.term === later.term && [refused, later].every(needsKeeper);
+}
+
 /** An answer may arrive after the game has left this device, and must not bring it back. */
 function whileHeld({ library, lanes, call }: SyncContext, log: GameLog): SyncContext {
   const checkHeld = (): void => {
@@ -54,6 +61,7 @@ async function send(context: SyncContext, log: GameLog): Promise<void> {
   await exchange(log, {
     push: (entries) => call('appendGameEntries', { params, body: { entries } }),
     pull: (query) => call('readGameEntries', { params, query }),
+    sharesRefusal,
   });
   await sendMove(context, log);
 }

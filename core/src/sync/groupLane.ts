@@ -3,7 +3,7 @@ import type { Refusal } from '../model/refusal';
 import { counted } from '../model/wording';
 import type { GroupLog } from '../store/groupLog';
 import { gamesHeldIn, releaseGroup } from '../store/handover';
-import { isFinalRefusal, type SyncContext } from './context';
+import { ACCOUNT_LANE, isFinalRefusal, type SyncContext } from './context';
 import { exchange } from './exchange';
 
 const RECENT_GAMES = 50;
@@ -35,13 +35,12 @@ async function readChanges(context: SyncContext, id: string): Promise<void> {
     const page = await call('readGameChanges', { params: { id }, query: index.cursors.get(id) ?? {} });
     if (page.reset) await distrustGames(context, groupId);
     for (const { gameId, summary } of page.changes) {
-      const wasHere = index.rows.get(gameId)?.summary.groupId === groupId;
       if (summary) games.receiveSummary(summary);
       else if (!games.isHeld(gameId)) index.receive(groupId, gameId, null);
 
       // A held log is kept current, so that it reads true offline. Its own lane learns where it has gone.
       const isWanted = games.isHeld(gameId) || (games.opened.get(gameId)?.watchers ?? 0) > 0;
-      if (isWanted && (summary || wasHere)) {
+      if (isWanted) {
         if (games.isHeld(gameId)) await (await games.load(gameId)).doubt();
         lanes.kick(gameId);
       }
@@ -80,6 +79,8 @@ async function answerRefusal(context: SyncContext, log: GroupLog, refusal: Refus
   if (refusal.code !== 'forbidden' && refusal.code !== 'deleted') return log.park(refusal.message);
   await findMovedGames(context, log.id);
   const kept = await releaseGroup(library, log);
+  // The user may have joined again since the refusal.
+  lanes.kick(ACCOUNT_LANE);
   const cause =
     refusal.code === 'deleted' ? `${info?.name} was deleted.` : `You are no longer in ${info?.name}.`;
   library.notify(kept > 0 ? `${cause} You keep ${counted(kept, 'game')} that you scored.` : cause);

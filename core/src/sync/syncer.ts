@@ -5,7 +5,7 @@ import { groupInfoSchema } from '../model/group';
 import { isRefusal } from '../model/refusal';
 import type { Library } from '../store/library';
 import { Watchable } from '../store/watchable';
-import type { SyncContext } from './context';
+import { ACCOUNT_LANE, type SyncContext } from './context';
 import { syncGame } from './gameLane';
 import { syncGroup } from './groupLane';
 import { Lanes } from './lanes';
@@ -24,8 +24,6 @@ export interface SyncerEvents {
 
 export type Connection = 'connecting' | 'online' | 'offline';
 
-/** The lane for the profile and the list of groups. No log can have this id. */
-export const ACCOUNT_LANE = '/account';
 /** When the network comes back, a request older than this is taken to have left on the dead one. */
 const STALE_REQUEST_MS = 1_000;
 

@@ -1,74 +1,22 @@
+import { createGroup, finishGame, LIMITS, QUICK_SETUP, startGame } from '@game-night/core';
+import { describe, expect, it } from 'vitest';
+
 import {
-  createGroup,
-  finishGame,
-  type Library,
-  LIMITS,
-  QUICK_SETUP,
-  seatOf,
-  startGame,
-} from '@game-night/core';
-import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-
-import type { Phone } from './phone';
-import { World } from './world';
-
-let world: World;
-let ana: Phone, ben: Phone, guest: Phone;
-let groupId: string;
-
-const libraryOf = (phone: Phone): Library => phone.library!;
-const viewOn = (phone: Phone, id: string) => libraryOf(phone).games.log(id).view.get();
-const totalsOn = (phone: Phone, id: string) => viewOn(phone, id).game?.columns.map(({ total }) => total);
-const wait = (milliseconds = 1_500) => world.clock.advance(milliseconds);
-
-async function settled<Result>(action: Promise<Result>): Promise<Result> {
-  action.catch(() => undefined);
-  await wait();
-  return action;
-}
-
-function score(phone: Phone, id: string, column: number, round: number, value: number) {
-  const columnId = viewOn(phone, id).game!.columns[column].id;
-  return libraryOf(phone).appendGame(id, [{ kind: 'score', columnId, round, value }]);
-}
-
-function goOffline({ network }: Phone) {
-  network.isDown = true;
-  network.silenceSockets();
-}
-
-function goOnline(phone: Phone) {
-  phone.network.isDown = false;
-  phone.device!.wake();
-}
-
-/** A group game with Ana and Ben seated, open on both phones. */
-async function startShared(keeper = ana) {
-  const seats = libraryOf(keeper)
-    .rosterOf(groupId)!
-    .players.map((player) => seatOf([player]));
-  const id = startGame(libraryOf(keeper), { gameType: null, groupId, seats });
-  await wait();
-  for (const phone of [ana, ben]) phone.show(id);
-  await wait();
-  return id;
-}
-
-beforeEach(async () => {
-  world = new World(1, false);
-  await world.start();
-  [ana, ben, , guest] = world.phones;
-  await settled(Promise.all([ana.signIn(), ben.signIn()]));
-  groupId = createGroup(libraryOf(ana), 'Friday Table');
-  await wait();
-  const inviteToken = libraryOf(ana).groups.get().get(groupId)!.group.inviteToken!;
-  await settled(ben.device!.online(null, 'joinGroup', { params: { id: groupId }, body: { inviteToken } }));
-});
-
-afterEach(async () => {
-  await world.stop();
-  expect(world.failures).toEqual([]);
-});
+  ana,
+  ben,
+  goOffline,
+  goOnline,
+  groupId,
+  guest,
+  libraryOf,
+  score,
+  settled,
+  startShared,
+  totalsOn,
+  viewOn,
+  wait,
+  world,
+} from './scene';
 
 describe('coming back online', () => {
   it('sends what was scored in ten minutes away, without waiting out any backoff', async () => {
@@ -243,6 +191,16 @@ it('brings a guest’s group and finished game along whole, as the account’s o
   expect([...guest.stored.keys()].filter((key) => key.includes('/guest/') && key.includes(id))).toEqual([]);
 });
 
+it('leaves no finished game to be read again at each start, whichever answer comes first', async () => {
+  const library = libraryOf(ana);
+  for (let count = 0; count < 20; count++) {
+    const id = startGame(library, QUICK_SETUP);
+    await finishGame(library, viewOn(ana, id).game!, {});
+    await wait(3_000);
+    expect(library.games.log(id).journal.isPending).toBe(false);
+  }
+});
+
 it('makes room by dropping only logs that the server holds, and fetches them again', async () => {
   const finished = await startShared();
   await score(ana, finished, 0, 1, 3);
@@ -262,6 +220,37 @@ it('makes room by dropping only logs that the server holds, and fetches them aga
   ana.show(finished);
   await wait();
   expect(totalsOn(ana, finished)).toEqual([3, 0]);
+});
+
+it('drops a game that another device deleted while its move was on the way', async () => {
+  const tablet = world.phones[2];
+  await settled(tablet.signIn(ana.person));
+  const id = startGame(libraryOf(ana), QUICK_SETUP);
+  await wait();
+  ana.network.replyLag = 3_000;
+  await libraryOf(ana).moveGame(id, groupId);
+  await wait(500);
+  ana.network.replyLag = 0;
+  await libraryOf(tablet).deleteGame(id);
+  await wait(30_000);
+
+  expect(libraryOf(ana).games.index.summaries.get()).toEqual([]);
+});
+
+it('keeps a group that was joined again while the device was letting it go', async () => {
+  await startShared(ben);
+  const read = await world.readerFor(ana.person);
+  const rejoin = await world.readerFor(ben.person);
+  // The refusal comes after five seconds, and the list of games that is then asked for after five more.
+  ben.network.replyLag = 5_000;
+  await settled(read('removeMember', { params: { id: groupId, userId: ben.person.id } }));
+  await wait(4_500);
+  ben.network.replyLag = 0;
+  const { inviteToken } = libraryOf(ana).groups.get().get(groupId)!.group;
+  await settled(rejoin('joinGroup', { params: { id: groupId }, body: { inviteToken: inviteToken! } }));
+  await wait(10_000);
+
+  expect(libraryOf(ben).groups.get().has(groupId)).toBe(true);
 });
 
 describe('deleting an account', () => {
