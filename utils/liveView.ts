@@ -6,6 +6,7 @@ import {
   type LiveState,
   NO_LIVE_GAME,
   ordinal,
+  withOwnSeatFirst,
 } from '@game-night/core/live';
 
 export type BoardColumn = Board['columns'][number];
@@ -68,15 +69,16 @@ export function standingsOf(board: Board, myColumnId?: string): StandingLine[] {
 
 /** The board with one column moved to the front, in its viewer's colour. */
 export function withColumnFirst(board: Board, columnId: string | undefined, color: string): Board {
-  const index = board.columns.findIndex(({ id }) => id === columnId);
-  if (index < 0) return board;
-  const moved = <Item>(items: Item[]): Item[] => [
-    ...items.slice(index, index + 1),
-    ...items.filter((_, at) => at !== index),
+  const own = board.columns.find(({ id }) => id === columnId);
+  if (!own) return board;
+  const index = board.columns.indexOf(own);
+  const moved = <Cell>(cells: Cell[]): Cell[] => [
+    ...cells.slice(index, index + 1),
+    ...cells.filter((_, at) => at !== index),
   ];
   return {
     ...board,
-    columns: moved(board.columns.map((column, at) => (at === index ? { ...column, color } : column))),
+    columns: withOwnSeatFirst(board.columns, own, color),
     rows: board.rows.map((row) => ({ ...row, cells: moved(row.cells) })),
   };
 }

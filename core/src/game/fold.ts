@@ -1,4 +1,5 @@
 import type { Roster } from '../group/roster';
+import { withDistinctColors } from '../model/colors';
 import type { WinDirection } from '../model/fields';
 import type { GameInfo, GameStatus, Sound } from '../model/game';
 import { SETUP_STEP } from '../model/gameEntries';
@@ -91,7 +92,9 @@ export class GameFold {
   }
 
   read(claims: ReadonlyMap<string, Claim>, roster: Roster | undefined): FoldedGame {
-    const occupied = this.seating.columns.map((column) => occupy(column, claims.get(column.id), roster));
+    const seated = this.seating.columns.map((column) => occupy(column, claims.get(column.id), roster));
+    const people = seated.filter(({ claimedBy, playerId }) => claimedBy !== null || playerId !== null);
+    const occupied = withDistinctColors(seated, people);
     const table = this.tableOf(occupied);
     const outcome = this.rules.outcome(this.state, table);
     const columns = placeColumns(occupied, outcome.standings, this.winDirection, this.tieBreak);

@@ -1,7 +1,7 @@
 import type { Column, Game } from '../game/types';
 import type { Group } from '../group/replay';
 import type { User } from '../model/account';
-import { freeColor } from '../model/colors';
+import { withOwnSeatFirst } from '../model/colors';
 import type { GameSummary } from '../model/game';
 import { gameKey } from '../model/names';
 import { listed } from '../model/wording';
@@ -20,13 +20,7 @@ export function displayColumns(
 ): readonly Column[] {
   const ownId = ownColumnId(columns, user.id);
   const own = columns.find(({ id }) => id === ownId);
-  if (!own) return columns;
-  const others = columns.filter((column) => column !== own);
-  const free = freeColor(undefined, [user, ...others]);
-  return [
-    { ...own, color: user.color },
-    ...others.map((column) => (column.color === user.color ? { ...column, color: free } : column)),
-  ];
+  return own ? withOwnSeatFirst(columns, own, user.color) : columns;
 }
 
 /** The stored order with one column moved a seat; undefined when it is already at that end. */

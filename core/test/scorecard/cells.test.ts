@@ -8,6 +8,7 @@ import {
   nextCell,
   openCell,
   PLAYER_COLORS,
+  publicBoard,
   scoreAt,
 } from '../../src';
 import { typeOf } from '../support';
@@ -87,6 +88,21 @@ test('my column shows first in a colour of its own, and others see the stored or
   expect(mine.map(({ id }) => id)).toEqual(['cy', 'ana', 'ben']);
   expect(mine.map((column) => column.color === color)).toEqual([true, false, false]);
   expect(displayColumns(columns, { id: 'other', color })).toEqual(columns);
+});
+
+test('no one else has my colour, even at a table with more seats than colours', () => {
+  const names = Array.from({ length: 24 }, (_, seat) => `P${seat}`);
+  const { columns } = cardOf(names, []).play({ kind: 'claim', columnId: 'p2' }).game;
+  for (const { hex } of PLAYER_COLORS) {
+    const mine = displayColumns(columns, { id: 'keeper', color: hex });
+    expect(mine.filter(({ color }) => color === hex).map(({ id }) => id)).toEqual(['p2']);
+  }
+});
+
+test('a claim brings its colour, and the column that had it takes a spare for every viewer', () => {
+  const [amber, sky, mint] = PLAYER_COLORS.map(({ hex }) => hex);
+  const { game } = cardOf(TRIO, []).play({ kind: 'claim', columnId: 'cy', color: amber });
+  expect(publicBoard(game).columns.map(({ color }) => color)).toEqual([mint, sky, amber]);
 });
 
 test('a column moves one seat, and no further than the ends', () => {

@@ -74,6 +74,12 @@ test('the viewer’s column comes first, with its own scores and in their colour
   expect(withColumnFirst(hearts, 'gone', '#5EE6D8')).toBe(hearts);
 });
 
+test('no other column keeps the viewer’s colour', () => {
+  const taken = hearts.columns[0].color;
+  const { columns } = withColumnFirst(hearts, 'Ben', taken);
+  expect(columns.filter(({ color }) => color === taken).map(({ label }) => label)).toEqual(['Ben']);
+});
+
 test('the subtitle says when low wins, and when the game is over', () => {
   expect(subtitleOf(hearts)).toBe('Round 2 · low score wins');
   expect(subtitleOf({ ...hearts, status: 'finished', headline: 'Ben won' })).toBe('Game over · Ben won');
