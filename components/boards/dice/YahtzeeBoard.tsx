@@ -1,10 +1,4 @@
-import {
-  type Column,
-  YAHTZEE_DICE,
-  type YahtzeeBox,
-  type YahtzeeDetail,
-  yahtzeeOffers,
-} from '@game-night/core';
+import { YAHTZEE_DICE, type YahtzeeBox, type YahtzeeDetail, yahtzeeOffers } from '@game-night/core';
 import { type ReactElement, useState } from 'react';
 
 import { BoardLayout } from '../parts/BoardLayout';
@@ -20,9 +14,10 @@ export function YahtzeeBoard(props: BoardProps<YahtzeeDetail>): ReactElement {
   const { game, columns, myColumnId, canScore, play, onColumnPress, actions } = props;
   const { sheets, rollerId } = game.detail;
   const [dice, setDice] = useState<number[]>([]);
-  const [picking, setPicking] = useState<{ column: Column; box: YahtzeeBox }>();
+  const [picking, setPicking] = useState<{ columnId: string; box: YahtzeeBox }>();
   const page = useColumnPage(columns, rollerId, LABEL_WIDTH);
   const roller = columns.find(({ id }) => id === rollerId);
+  const picker = columns.find(({ id }) => id === picking?.columnId);
 
   const offersTo = (columnId: string | undefined): ReadonlyMap<YahtzeeBox, number> => {
     const sheet = columnId === undefined ? undefined : sheets.get(columnId);
@@ -41,9 +36,9 @@ export function YahtzeeBoard(props: BoardProps<YahtzeeDetail>): ReactElement {
     if (columnId === rollerId && !sheets.get(columnId)?.scores.has(box)) setDice([]);
   }
 
-  function press(column: Column, box: YahtzeeBox): void {
-    if (column.id === rollerId && offers.has(box)) scoreDice(column.id, box);
-    else setPicking({ column, box });
+  function press(columnId: string, box: YahtzeeBox): void {
+    if (columnId === rollerId && offers.has(box)) scoreDice(columnId, box);
+    else setPicking({ columnId, box });
   }
 
   return (
@@ -67,14 +62,14 @@ export function YahtzeeBoard(props: BoardProps<YahtzeeDetail>): ReactElement {
         offers={offers}
         onPress={canScore ? press : undefined}
       />
-      {canScore && picking && (
+      {canScore && picking && picker && (
         <BoxDialog
-          name={picking.column.name}
+          name={picker.name}
           box={picking.box}
-          value={sheets.get(picking.column.id)?.scores.get(picking.box)}
-          offer={offersTo(picking.column.id).get(picking.box)}
-          onPick={(value) => pick(picking.column.id, picking.box, value)}
-          onTakeOffer={() => scoreDice(picking.column.id, picking.box)}
+          value={sheets.get(picker.id)?.scores.get(picking.box)}
+          offer={offersTo(picker.id).get(picking.box)}
+          onPick={(value) => pick(picker.id, picking.box, value)}
+          onTakeOffer={() => scoreDice(picker.id, picking.box)}
           onClose={() => setPicking(undefined)}
         />
       )}

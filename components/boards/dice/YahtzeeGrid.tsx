@@ -9,14 +9,15 @@ import {
   type YahtzeeDetail,
   type YahtzeeScores,
 } from '@game-night/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { TapKey } from '@/components/ui/TapKey';
-import { colors, radius, size, space } from '@/constants/theme';
+import { colors } from '@/constants/theme';
+import { useLatest } from '@/hooks/useLatest';
 
 import { sheetStyles } from '../parts/sheetStyles';
+import { YahtzeeCell } from './YahtzeeCell';
 import { YahtzeeLabel } from './YahtzeeLabel';
 
 interface Props {
@@ -25,42 +26,48 @@ interface Props {
   /** What the entered dice would score for the roller. */
   offers: YahtzeeScores;
   /** Absent for a follower. */
-  onPress?: (column: Column, box: YahtzeeBox) => void;
+  onPress?: (columnId: string, box: YahtzeeBox) => void;
 }
 
+interface SumProps {
+  label: string;
+  value: number;
+  isBonus: boolean;
+}
+
+const SumCell = memo(function SumCell({ label, value, isBonus }: SumProps): ReactElement {
+  return (
+    <View accessible role="img" aria-label={`${label}, ${value}`} style={sheetStyles.cell}>
+      <AppText variant="score" color={isBonus && value > 0 ? colors.gold : undefined}>
+        {value}
+      </AppText>
+    </View>
+  );
+});
+
+/** Cells are keyed by their place on the page, so that a turn which changes the page reuses them. */
 export function YahtzeeGrid({ columns, detail: { sheets, rollerId }, offers, onPress }: Props): ReactElement {
-  function boxCell(column: Column, box: YahtzeeBox): ReactElement {
-    const isUp = column.id === rollerId;
-    const value = sheets.get(column.id)?.scores.get(box);
-    const offer = isUp ? offers.get(box) : undefined;
-    const state = offer === undefined ? (value ?? 'open') : `score ${offer}`;
-    const cell = {
-      'aria-label': `${column.name}, ${YAHTZEE_BOX_RULES[box].label}, ${state}`,
-      style: [sheetStyles.cell, styles.box, isUp && sheetStyles.up],
-    };
-    const content =
-      offer === undefined ? (
-        <AppText variant="score">{value ?? '·'}</AppText>
-      ) : (
-        <AppText variant="score" center style={[styles.offer, offer > 0 && styles.worthwhile]}>
-          {offer}
-        </AppText>
-      );
-    return onPress ? (
-      <TapKey key={column.id} {...cell} onPress={() => onPress(column, box)}>
-        {content}
-      </TapKey>
-    ) : (
-      <View key={column.id} accessible role="img" {...cell}>
-        {content}
-      </View>
-    );
-  }
+  const latestPress = useLatest(onPress);
+  const press = useCallback(
+    (columnId: string, box: YahtzeeBox) => latestPress.current?.(columnId, box),
+    [latestPress],
+  );
 
   const boxRow = (box: YahtzeeBox): ReactElement => (
     <View key={box} style={sheetStyles.row}>
       <YahtzeeLabel label={YAHTZEE_BOX_RULES[box].label} guide={YAHTZEE_BOX_RULES[box].guide} />
-      {columns.map((column) => boxCell(column, box))}
+      {columns.map(({ id, name }, place) => (
+        <YahtzeeCell
+          key={place}
+          columnId={id}
+          name={name}
+          box={box}
+          value={sheets.get(id)?.scores.get(box)}
+          offer={id === rollerId ? offers.get(box) : undefined}
+          isUp={id === rollerId}
+          onPress={onPress && press}
+        />
+      ))}
     </View>
   );
 
@@ -71,22 +78,14 @@ export function YahtzeeGrid({ columns, detail: { sheets, rollerId }, offers, onP
   ): ReactElement => (
     <View style={[sheetStyles.row, styles.sums]}>
       <YahtzeeLabel label={label} guide={guide} />
-      {columns.map(({ id, name }) => {
-        const value = sheets.get(id)?.[sum] ?? 0;
-        return (
-          <View
-            key={id}
-            accessible
-            role="img"
-            aria-label={`${name}, ${label}, ${value}`}
-            style={sheetStyles.cell}
-          >
-            <AppText variant="score" color={value > 0 && sum !== 'upperSum' ? colors.gold : undefined}>
-              {value}
-            </AppText>
-          </View>
-        );
-      })}
+      {columns.map(({ id, name }, place) => (
+        <SumCell
+          key={place}
+          label={`${name}, ${label}`}
+          value={sheets.get(id)?.[sum] ?? 0}
+          isBonus={sum !== 'upperSum'}
+        />
+      ))}
     </View>
   );
 
@@ -102,15 +101,5 @@ export function YahtzeeGrid({ columns, detail: { sheets, rollerId }, offers, onP
 }
 
 const styles = StyleSheet.create({
-  box: { minHeight: size.touch },
   sums: { backgroundColor: colors.card },
-  offer: {
-    minWidth: size.avatar,
-    paddingVertical: space.xs,
-    overflow: 'hidden',
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.outline,
-  },
-  worthwhile: { backgroundColor: colors.action },
 });
