@@ -102,6 +102,26 @@ test('eight players fit a TV without scrolling, and a small phone scrolls only d
   }
 });
 
+test('on a phone, a follower reads the whole heading of each unnamed column', async ({
+  newDevice,
+  server,
+}) => {
+  const game = await liveGame(server, ['Column 1', 'Column 2', 'Column 3', 'Column 4']);
+  await game.round(1, [1, 2, 3, 4]);
+
+  for (const path of [`/live?code=${game.code}`, `/app/watch/${game.code}`]) {
+    const page = await newDevice({ path });
+    const names = shown(page, /^Column \d$/);
+    await expect(names).toHaveCount(8);
+    const cut = await names.evaluateAll((all) =>
+      all
+        .filter((name) => name.scrollWidth > name.clientWidth || name.scrollHeight > name.clientHeight)
+        .map((name) => name.textContent),
+    );
+    expect(cut, path).toEqual([]);
+  }
+});
+
 test('the page weighs under 40 KB, and loads sounds only once they are switched on', async ({
   newDevice,
   server,

@@ -14,9 +14,10 @@ interface Props {
 }
 
 const ROW_HEIGHT = 36;
+const HEADER_HEIGHT = 44;
 const COLUMN_WIDTH = 64;
 const LABEL_WIDTH = 120;
-/** A long name is cut, so that it does not push other players' scores out of view. */
+/** A long name wraps once and is then cut, so that it does not push other players' scores out of view. */
 const NAME_WIDTH = 56;
 const PLAYERS_IN_VIEW = 4;
 
@@ -28,13 +29,14 @@ export function LiveSheet({ board, myColumnId }: Props): ReactElement {
     Math.min(width, size.contentWidth) / PLAYERS_IN_VIEW - size.touch,
   );
   const cell = useMemo(() => [styles.cell, { height: ROW_HEIGHT * Math.max(fontScale, 1) }], [fontScale]);
+  const header = [styles.cell, { height: HEADER_HEIGHT * Math.max(fontScale, 1) }];
   const labels = ['', ...board.rows.map(({ label }) => label), 'Total'];
 
   return (
     <View style={styles.sheet}>
       <View aria-hidden style={styles.labels}>
         {labels.map((label, row) => (
-          <View key={row} style={cell}>
+          <View key={row} style={row === 0 ? header : cell}>
             <AppText variant="caption" numberOfLines={2}>
               {label}
             </AppText>
@@ -46,11 +48,12 @@ export function LiveSheet({ board, myColumnId }: Props): ReactElement {
           const isMine = column.id === myColumnId;
           return (
             <View key={column.id} style={[styles.column, isMine && styles.mine]}>
-              <View style={[cell, styles.end]}>
+              <View style={[header, styles.end]}>
                 <AppText
                   variant="label"
                   color={isMine ? column.color : undefined}
-                  numberOfLines={1}
+                  center
+                  numberOfLines={2}
                   style={{ maxWidth: nameWidth }}
                 >
                   {column.label}

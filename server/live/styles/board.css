@@ -98,8 +98,7 @@ small {
 }
 
 .who b,
-.who small,
-thead span {
+.who small {
   display: block;
   overflow: hidden;
   text-align: left;
@@ -149,6 +148,15 @@ thead div {
   flex-wrap: wrap;
   align-items: center;
   justify-content: center;
+}
+
+thead span {
+  display: -webkit-box;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: normal;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 tr > :first-child {
