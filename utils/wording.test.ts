@@ -25,3 +25,8 @@ test('an initial is one whole character', () => {
   const names = [' ana', 'e\u0301va', '👩🏽‍🚀 Cy', '🇳🇴🇸🇪', ''];
   expect(names.map(initialOf)).toEqual(['A', 'E\u0301', '👩🏽‍🚀', '🇳🇴', '?']);
 });
+
+test('an unnamed column goes by its number', () => {
+  const names = ['Column 12', 'Team 2', 'Cy 2'];
+  expect(names.map(initialOf)).toEqual(['12', '2', 'C']);
+});
