@@ -14,11 +14,10 @@ interface Props {
 }
 
 const ROW_HEIGHT = 36;
-const HEADER_HEIGHT = 44;
 const COLUMN_WIDTH = 64;
 const LABEL_WIDTH = 120;
-/** A long name wraps once and is then cut, so that it does not push other players' scores out of view. */
-const NAME_WIDTH = 56;
+/** Fits "Column 4". A longer name is cut, so that it does not push other players' scores out of view. */
+const NAME_WIDTH = 68;
 const PLAYERS_IN_VIEW = 4;
 
 /** The board's rows as a table. It is laid out by column, so that the labels stay while the scores scroll. */
@@ -29,14 +28,13 @@ export function LiveSheet({ board, myColumnId }: Props): ReactElement {
     Math.min(width, size.contentWidth) / PLAYERS_IN_VIEW - size.touch,
   );
   const cell = useMemo(() => [styles.cell, { height: ROW_HEIGHT * Math.max(fontScale, 1) }], [fontScale]);
-  const header = [styles.cell, { height: HEADER_HEIGHT * Math.max(fontScale, 1) }];
   const labels = ['', ...board.rows.map(({ label }) => label), 'Total'];
 
   return (
     <View style={styles.sheet}>
       <View aria-hidden style={styles.labels}>
         {labels.map((label, row) => (
-          <View key={row} style={row === 0 ? header : cell}>
+          <View key={row} style={cell}>
             <AppText variant="caption" numberOfLines={2}>
               {label}
             </AppText>
@@ -48,12 +46,11 @@ export function LiveSheet({ board, myColumnId }: Props): ReactElement {
           const isMine = column.id === myColumnId;
           return (
             <View key={column.id} style={[styles.column, isMine && styles.mine]}>
-              <View style={[header, styles.end]}>
+              <View style={[cell, styles.end, styles.heading]}>
                 <AppText
                   variant="label"
                   color={isMine ? column.color : undefined}
-                  center
-                  numberOfLines={2}
+                  numberOfLines={1}
                   style={{ maxWidth: nameWidth }}
                 >
                   {column.label}
@@ -103,5 +100,6 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
   },
   end: { backgroundColor: colors.cardStrong },
+  heading: { paddingHorizontal: space.xs },
   dealer: { paddingHorizontal: space.xs, borderRadius: radius.pill, backgroundColor: colors.white },
 });
