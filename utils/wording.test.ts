@@ -26,7 +26,7 @@ test('an initial is one whole character', () => {
   expect(names.map(initialOf)).toEqual(['A', 'E\u0301', '👩🏽‍🚀', '🇳🇴', '?']);
 });
 
-test('an unnamed column goes by its number', () => {
+test('an unnamed column’s initial keeps its number', () => {
   const names = ['Column 12', 'Team 2', 'Cy 2'];
-  expect(names.map(initialOf)).toEqual(['12', '2', 'C']);
+  expect(names.map(initialOf)).toEqual(['C12', 'T2', 'C']);
 });
