@@ -2,11 +2,8 @@ import { colorAt } from '../model/colors';
 import type { GameEntryOf } from '../model/gameEntries';
 import type { Category } from '../model/gameType';
 import { LIMITS } from '../model/limits';
+import { unnamedColumn } from '../model/unnamed';
 import type { SeatedColumn } from './types';
-
-export function unnamedColumn(category: Category, position: number): string {
-  return `${category === 'sideline' ? 'Team' : 'Column'} ${position + 1}`;
-}
 
 /** A game's columns, folded from its `column` and `order` entries. */
 export class Seating {

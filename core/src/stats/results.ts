@@ -1,10 +1,10 @@
 import { byPlace } from '../game/placings';
-import { unnamedColumn } from '../game/seating';
 import type { Roster } from '../group/roster';
 import { colorAt } from '../model/colors';
 import type { GameSummary, Placing } from '../model/game';
 import type { Player } from '../model/group';
 import { nameKey } from '../model/names';
+import { unnamedColumn } from '../model/unnamed';
 
 /** Someone who gets results. One account is one person in every group. */
 export interface Person {
