@@ -79,7 +79,7 @@ test('a guest who signs up to broadcast comes back to the same game', async ({ n
   await signUp(page, 'Cy', 'cy@example.com');
   await button(page, 'Add to my account').click();
 
-  await expect(cell(page, 'Column 1', 1)).toHaveAccessibleName('Column 1, round 1: 7');
+  await expect(cell(page, 'Player 1', 1)).toHaveAccessibleName('Player 1, round 1: 7');
   await score(page, 9);
   await expect(shown(page, 'Synced')).toBeVisible();
   const body = { email: 'cy@example.com', password: PASSWORD };

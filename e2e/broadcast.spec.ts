@@ -75,7 +75,7 @@ test('Broadcast gives a link and a QR code that scans, and Stop ends it for ever
     await keeper.getByRole('img', { name: 'QR code for the live page' }).screenshot(),
   );
   await button(phone, 'Scan a QR code').click();
-  await expect(phone.getByRole('button', { name: 'Column 1: total 9' })).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Player 1: total 9' })).toBeVisible();
 
   await button(keeper, 'Stop').click();
   for (const page of [tv, phone]) await expect(shown(page, 'This broadcast has ended.')).toBeVisible();

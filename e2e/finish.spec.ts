@@ -53,7 +53,7 @@ test('past players and games are offered next time, under their present names', 
   await button(page, 'Save').click();
   await page.getByRole('tab', { name: 'Home' }).click();
   await quickGame(page);
-  await header(page, 'Column 2').click();
+  await header(page, 'Player 2').click();
   await button(page, 'Ana').click();
   await expect(header(page, 'Ana')).toBeVisible();
   await button(page, 'Finish').click();

@@ -41,7 +41,7 @@ export async function writeRules(page: Page, text: string) {
 export async function quickGameInGroup(page: Page, names: string[]) {
   await button(page, 'New game').click();
   await inDialog(page, 'Quick Game').click();
-  for (const [index, name] of names.entries()) await rename(page, `Column ${index + 1}`, name);
+  for (const [index, name] of names.entries()) await rename(page, `Player ${index + 1}`, name);
 }
 
 /** From a saved result, back past its board. */

@@ -106,12 +106,12 @@ test('on a phone, a follower reads the whole heading of each unnamed column', as
   newDevice,
   server,
 }) => {
-  const game = await liveGame(server, ['Column 1', 'Column 2', 'Column 3', 'Column 4']);
+  const game = await liveGame(server, ['Player 1', 'Player 2', 'Player 3', 'Player 4']);
   await game.round(1, [1, 2, 3, 4]);
 
   for (const path of [`/live?code=${game.code}`, `/app/watch/${game.code}`]) {
     const page = await newDevice({ path });
-    const names = shown(page, /^Column \d$/);
+    const names = shown(page, /^Player \d$/);
     await expect(names).toHaveCount(8);
     const cut = await names.evaluateAll((all) =>
       all

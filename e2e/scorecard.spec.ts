@@ -20,7 +20,7 @@ test('Quick Game opens four unnamed columns in one tap', async ({ newDevice }) =
   await button(page, 'Quick Game').dblclick();
   await expectTotals(
     page,
-    [1, 2, 3, 4].map((seat) => `Column ${seat}: total 0`),
+    [1, 2, 3, 4].map((seat) => `Player ${seat}: total 0`),
   );
   await expect(button(page, 'Undo')).toBeDisabled();
   await expectAccessible(page);
@@ -35,7 +35,7 @@ test('a column is added, and switching to low wins flips the placings', async ({
   await button(page, 'Add column').click();
   await score(page, '12+11+7', -20, 50, 50, 40);
   const totals = (places: string[]) =>
-    [30, -20, 50, 50, 40].map((total, seat) => `Column ${seat + 1}: total ${total}, ${places[seat]}`);
+    [30, -20, 50, 50, 40].map((total, seat) => `Player ${seat + 1}: total ${total}, ${places[seat]}`);
   await expectTotals(page, totals(['4th', '5th', '1st', '1st', '3rd']));
   await button(page, 'High wins').click();
   await expectTotals(page, totals(['2nd', '1st', '4th', '4th', '3rd']));
@@ -53,8 +53,8 @@ test('zero and blank differ, and an earlier cell can be corrected or cleared', a
   await expectTotals(page, [
     'Ana: total 21, 1st',
     'Ben: total 5, 2nd',
-    'Column 3: total 0',
-    'Column 4: total 0',
+    'Player 3: total 0',
+    'Player 4: total 0',
   ]);
   await cell(page, 'Ben', 1).click();
   await button(page, 'Clear score').click();
@@ -66,15 +66,15 @@ test('Undo goes back step by step, also after a restart', async ({ newDevice }) 
   await quickGame(page);
   await score(page, 1, 2, 3);
   await page.reload();
-  await expect(cell(page, 'Column 3', 1)).toHaveAccessibleName(/: 3$/);
+  await expect(cell(page, 'Player 3', 1)).toHaveAccessibleName(/: 3$/);
 
   await tapKeys(page, '9');
   await button(page, 'Undo').click();
-  await expect(cell(page, 'Column 3', 1)).toHaveAccessibleName(/: 3$/);
+  await expect(cell(page, 'Player 3', 1)).toHaveAccessibleName(/: 3$/);
   await button(page, 'Undo').click();
   await button(page, 'Undo').click();
-  await expect(cell(page, 'Column 2', 1)).toHaveAccessibleName(/blank, selected/);
-  await expect(cell(page, 'Column 3', 1)).toHaveAccessibleName(/blank/);
+  await expect(cell(page, 'Player 2', 1)).toHaveAccessibleName(/blank, selected/);
+  await expect(cell(page, 'Player 3', 1)).toHaveAccessibleName(/blank/);
   await button(page, 'Undo').click();
   await expect(button(page, 'Undo')).toBeDisabled();
 });
@@ -85,20 +85,20 @@ test('a half-typed number survives rotation, and is saved on moving away', async
   await tapKeys(page, '1');
   await page.setViewportSize(VIEWPORTS.landscape);
   await tapKeys(page, '2');
-  await cell(page, 'Column 2', 1).click();
+  await cell(page, 'Player 2', 1).click();
   await tapKeys(page, '34');
   await button(page, 'Finish').click();
-  await expect(page.getByRole('group', { name: '1st: Column 2, 34' })).toBeVisible();
+  await expect(page.getByRole('group', { name: '1st: Player 2, 34' })).toBeVisible();
   await button(page, 'Back').click();
-  await cell(page, 'Column 3', 1).click();
+  await cell(page, 'Player 3', 1).click();
   await tapKeys(page, '56');
   await button(page, 'Back').click();
-  await page.getByRole('button', { name: 'Column 3 leads' }).click();
+  await page.getByRole('button', { name: 'Player 3 leads' }).click();
   await expectTotals(page, [
-    'Column 1: total 12, 3rd',
-    'Column 2: total 34, 2nd',
-    'Column 3: total 56, 1st',
-    'Column 4: total 0',
+    'Player 1: total 12, 3rd',
+    'Player 2: total 34, 2nd',
+    'Player 3: total 56, 1st',
+    'Player 4: total 0',
   ]);
 });
 
@@ -109,7 +109,7 @@ test('a sum past the limit is refused and stays to be corrected', async ({ newDe
   await expect(page.getByRole('alert').filter({ hasText: 'The limit is 9,999,999' })).toBeVisible();
   await page.keyboard.press('Backspace');
   await page.keyboard.press('Enter');
-  await expect(cell(page, 'Column 1', 1)).toHaveAccessibleName(/: 9999999, doubtful/);
+  await expect(cell(page, 'Player 1', 1)).toHaveAccessibleName(/: 9999999, doubtful/);
 });
 
 test('names show as typed, and a duplicate is pointed out', async ({ newDevice }) => {
@@ -119,7 +119,7 @@ test('names show as typed, and a duplicate is pointed out', async ({ newDevice }
   await expect(header(page, markup)).toContainText(markup);
   await expect(page.locator('img[src="x"]')).toHaveCount(0);
 
-  await header(page, 'Column 3').click();
+  await header(page, 'Player 3').click();
   await page.getByRole('textbox', { name: 'Name' }).fill(' zoe');
   await expect(shown(page, 'Zoë already has a column')).toBeVisible();
   await expectAccessible(page);
@@ -187,7 +187,7 @@ test('with 12 players and 50 rounds, names, totals and the cell stay in view', a
   const page = await newDevice();
   await quickGame(page);
   for (let added = 0; added < 8; added++) await button(page, 'Add column').click();
-  await rename(page, 'Column 12', 'Bartholomew Featherstonehaugh');
+  await rename(page, 'Player 12', 'Bartholomew Featherstonehaugh');
   await typeScores(page, Array(12 * 50 - 1).fill(1));
 
   for (const viewport of Object.values(VIEWPORTS)) {
@@ -199,7 +199,7 @@ test('with 12 players and 50 rounds, names, totals and the cell stay in view', a
     for (const name of ['Next', 'Undo', 'Add column', 'Game menu'])
       await expect(button(page, name)).toBeInViewport(whole);
   }
-  await expect(cell(page, 'Column 1', 1)).toHaveCount(0);
+  await expect(cell(page, 'Player 1', 1)).toHaveCount(0);
   await cell(page, 'Featherstonehaugh', 50).hover();
   await page.mouse.wheel(0, -5000);
   await expect(cell(page, 'Featherstonehaugh', 1)).toBeInViewport();

@@ -15,8 +15,8 @@ export const header = (page: Page, name: string) => page.getByRole('button', { n
 
 export async function quickGame(page: Page, names: string[] = []) {
   await button(page, 'Quick Game').click();
-  await expect(cell(page, 'Column 1', 1)).toBeVisible();
-  for (const [index, name] of names.entries()) await rename(page, `Column ${index + 1}`, name);
+  await expect(cell(page, 'Player 1', 1)).toBeVisible();
+  for (const [index, name] of names.entries()) await rename(page, `Player ${index + 1}`, name);
 }
 
 export async function rename(page: Page, from: string, to: string) {

@@ -20,8 +20,8 @@ test('the catalogue is grouped and searchable, and a game starts without names',
   await button(page, 'Skip-Bo').click();
   await button(page, 'Decrease Players').click();
   await button(page, 'Start').dblclick();
-  await expect(cell(page, 'Column 3', 1)).toBeVisible();
-  await expect(cell(page, 'Column 4', 1)).toBeHidden();
+  await expect(cell(page, 'Player 3', 1)).toBeVisible();
+  await expect(cell(page, 'Player 4', 1)).toBeHidden();
 
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'Home' }).click();

@@ -10,7 +10,7 @@ test('closing the app right after an entry loses nothing', async ({ newDevice })
 
   const again = await page.context().newPage();
   await again.goto(address);
-  await expect(cell(again, 'Column 1', 1)).toHaveAccessibleName('Column 1, round 1: 42');
+  await expect(cell(again, 'Player 1', 1)).toHaveAccessibleName('Player 1, round 1: 42');
 });
 
 test('the app reloads and goes on scoring with no network', async ({ newDevice }) => {
@@ -21,8 +21,8 @@ test('the app reloads and goes on scoring with no network', async ({ newDevice }
   await page.context().setOffline(true);
   await page.reload();
   await score(page, 8);
-  await expect(cell(page, 'Column 1', 1)).toHaveAccessibleName(/: 7$/);
-  await expect(cell(page, 'Column 2', 1)).toHaveAccessibleName(/: 8$/);
+  await expect(cell(page, 'Player 1', 1)).toHaveAccessibleName(/: 7$/);
+  await expect(cell(page, 'Player 2', 1)).toHaveAccessibleName(/: 8$/);
 });
 
 test('two tabs take turns, and neither loses a score', async ({ newDevice }) => {
@@ -39,10 +39,10 @@ test('two tabs take turns, and neither loses a score', async ({ newDevice }) => 
   await score(first, 3);
   await first.reload();
   await expectTotals(first, [
-    'Column 1: total 1, 3rd',
-    'Column 2: total 2, 2nd',
-    'Column 3: total 3, 1st',
-    'Column 4: total 0',
+    'Player 1: total 1, 3rd',
+    'Player 2: total 2, 2nd',
+    'Player 3: total 3, 1st',
+    'Player 4: total 0',
   ]);
 });
 
@@ -67,7 +67,7 @@ test('a failed write is shown, and made good once there is room', async ({ newDe
   await page.evaluate(() => localStorage.removeItem('filler'));
   await expect(warning).toBeHidden();
   await page.reload();
-  await expect(cell(page, 'Column 1', 1)).toHaveAccessibleName(/: 5$/);
+  await expect(cell(page, 'Player 1', 1)).toHaveAccessibleName(/: 5$/);
 });
 
 test('one corrupt game does not stop the others', async ({ newDevice }) => {

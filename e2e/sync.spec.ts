@@ -22,7 +22,7 @@ async function keeperAndFollower(newDevice: NewDevice, signedInAs: Account, name
   await synced(keeper);
   const follower = await newDevice({ signedInAs });
   await follower.getByRole('button', { name: 'Your other device is scoring' }).click();
-  await expect(header(follower, names[0] ?? 'Column 1')).toBeVisible();
+  await expect(header(follower, names[0] ?? 'Player 1')).toBeVisible();
   return { keeper, follower };
 }
 
@@ -102,17 +102,17 @@ test('three scores entered offline reach the other device within five seconds', 
   await expect(cell(follower, 'Kit', 1)).toHaveAccessibleName(/blank/);
 
   await keeper.context().setOffline(false);
-  await expect(cell(follower, 'Column 3', 1)).toHaveAccessibleName(/: 30$/, { timeout: 5_000 });
+  await expect(cell(follower, 'Player 3', 1)).toHaveAccessibleName(/: 30$/, { timeout: 5_000 });
   await expectTotals(follower, [
     'Kit: total 10, 3rd',
-    'Column 2: total 20, 2nd',
-    'Column 3: total 30, 1st',
-    'Column 4: total 0',
+    'Player 2: total 20, 2nd',
+    'Player 3: total 30, 1st',
+    'Player 4: total 0',
   ]);
   await synced(keeper);
 
   await saveResult(keeper, 'Skip-Bo');
-  await expect(shown(follower, 'Finished · Column 3 won')).toBeVisible();
+  await expect(shown(follower, 'Finished · Player 3 won')).toBeVisible();
   await button(follower, 'Back').click();
   await expect(follower.getByRole('button', { name: 'Skip-Bo Today' })).toBeVisible();
 });
@@ -136,7 +136,7 @@ test('a batch whose answer was lost is sent again and counts once', async ({ new
   const id = page.url().split('/').at(-1);
   const { entries } = await server.call('GET', `/games/${id}/entries?after=0`, { token: account.token });
   expect(entries.filter(({ kind }: { kind: string }) => kind === 'score')).toMatchObject([{ value: 25 }]);
-  await expect(page.getByRole('group', { name: 'Column 1: total 25' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Player 1: total 25' })).toBeVisible();
 });
 
 test('after a take-over, the first device’s unsent scores are kept and none counts twice', async ({
@@ -161,7 +161,7 @@ test('after a take-over, the first device’s unsent scores are kept and none co
     'Kit: total 10, 3rd',
     `Lou: total ${lou}, 2nd`,
     'Max: total 30, 1st',
-    'Column 4: total 0',
+    'Player 4: total 0',
   ];
   for (const page of [keeper, follower]) await expectTotals(page, totals(25));
 

@@ -18,8 +18,8 @@ async function fingersOn(page: Page) {
 }
 
 const totals = (first: number) => [
-  `Column 1: total ${first}, 1st`,
-  ...[2, 3, 4].map((n) => `Column ${n}: total 0`),
+  `Player 1: total ${first}, 1st`,
+  ...[2, 3, 4].map((n) => `Player ${n}: total 0`),
 ];
 
 test('a key counts once for a finger, a mouse or the keyboard', async ({ newDevice }) => {

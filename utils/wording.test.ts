@@ -27,6 +27,6 @@ test('an initial is one whole character', () => {
 });
 
 test('an unnamed column’s initial keeps its number', () => {
-  const names = ['Column 12', 'Team 2', 'Cy 2'];
-  expect(names.map(initialOf)).toEqual(['C12', 'T2', 'C']);
+  const names = ['Player 12', 'Team 2', 'Cy 2'];
+  expect(names.map(initialOf)).toEqual(['P12', 'T2', 'C']);
 });

@@ -24,12 +24,12 @@ beforeEach(async () => {
 
 test('a sum is saved with a haptic, and Undo takes it back', async () => {
   await enter('9', 'Plus', '3', 'Next');
-  expect(screen.getByLabelText('Column 1: total 12, 1st')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Column 2, round 1: blank, selected')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Player 1: total 12, 1st')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Player 2, round 1: blank, selected')).toBeOnTheScreen();
   expect(Haptics.impactAsync).toHaveBeenCalled();
 
   await press('Undo');
-  expect(screen.getByLabelText('Column 1, round 1: blank, selected')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Player 1, round 1: blank, selected')).toBeOnTheScreen();
 });
 
 test('a digit redraws one number on the card', async () => {
@@ -47,13 +47,13 @@ test('a half-typed number is saved when the app is hidden, and typing goes on af
       .mocked(AppState.addEventListener)
       .mock.calls.forEach(([type, listener]) => type === 'change' && listener('background')),
   );
-  expect(screen.getByLabelText('Column 1: total 1, 1st')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Player 1: total 1, 1st')).toBeOnTheScreen();
   await enter('2', 'Next');
-  expect(screen.getByLabelText('Column 1: total 12, 1st')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Player 1: total 12, 1st')).toBeOnTheScreen();
 });
 
 test('a guest who claims a named column keeps that name in the result', async () => {
-  await press('Edit Column 3');
+  await press('Edit Player 3');
   await type('Name', 'Ana');
   await press('This is me');
   expect(screen.getAllByLabelText(/^Edit /)[0]).toHaveAccessibleName('Edit Ana, you');

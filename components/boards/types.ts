@@ -1,8 +1,8 @@
 import type { Column, Draft, Game, GameEntry } from '@game-night/core';
 import type { ReactNode } from 'react';
 
-/** Writes the drafts as one undo step, with a haptic. */
-export type Play = (...drafts: Draft<GameEntry>[]) => void;
+/** Writes the drafts as one undo step, with a haptic, and says whether they were taken. */
+export type Play = (...drafts: Draft<GameEntry>[]) => boolean;
 
 /** What the Game screen hands to whichever board draws the game. */
 export interface BoardProps<Detail> {

@@ -1,12 +1,22 @@
-import { counted, describeUnfilled, doubtsOf, isScorecard, unfilledCells } from '@game-night/core';
+import {
+  counted,
+  describeUnfilled,
+  doubtsOf,
+  isScorecard,
+  scoreDraft,
+  unfilledCells,
+} from '@game-night/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import type { GameTable } from '@/hooks/game/useGameTable';
 
+import { LatePlayNotice } from './LatePlayNotice';
+
 /** What the keeper may want to settle before the result is saved. None of it blocks. */
-export function CardChecks({ table: { game, play } }: { table: GameTable }): ReactElement {
+export function CardChecks({ table }: { table: GameTable }): ReactElement {
+  const { game, play } = table;
   const navigation = useNavigation();
   const unfilled = isScorecard(game) ? unfilledCells(game) : [];
   const doubts = isScorecard(game) ? doubtsOf(game) : [];
@@ -15,7 +25,7 @@ export function CardChecks({ table: { game, play } }: { table: GameTable }): Rea
     onPress: () => navigation.navigate('Game', { gameId: game.id }, { pop: true }),
   };
   const fill = (): void =>
-    void play(...unfilled.map((cell) => ({ kind: 'score', ...cell, value: 0 }) as const));
+    void (isScorecard(game) && play(...unfilled.map((cell) => scoreDraft(game, cell, 0))));
   return (
     <>
       {unfilled.length > 0 && (
@@ -33,13 +43,7 @@ export function CardChecks({ table: { game, play } }: { table: GameTable }): Rea
           action={back}
         />
       )}
-      {game.lateEntries.length > 0 && (
-        <Banner
-          tone="warning"
-          message={`The totals leave out ${counted(game.lateEntries.length, 'late entry', 'late entries')}.`}
-          action={back}
-        />
-      )}
+      <LatePlayNotice table={table} />
     </>
   );
 }

@@ -1,5 +1,5 @@
-import type { Column, Game } from '@game-night/core';
-import type { ReactElement } from 'react';
+import { type Column, type Game, isTeam } from '@game-night/core';
+import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Dialog } from '@/components/ui/Dialog';
@@ -7,6 +7,7 @@ import { useGameTable } from '@/hooks/game/useGameTable';
 
 import { ClaimRow } from './ClaimRow';
 import { ColumnForm } from './ColumnForm';
+import { PlayersSheet } from './PlayersSheet';
 
 interface Props {
   game: Game;
@@ -15,9 +16,16 @@ interface Props {
   onClose(): void;
 }
 
-/** The keeper edits a column; anyone else may only claim it. */
+/** The keeper names the table or edits a column; anyone else may only claim it. */
 export function ColumnDialog({ game, column, onClose }: Props): ReactElement | null {
   const table = useGameTable(game);
+  // It stays open while the column changes under it.
+  const [isNaming, setIsNaming] = useState(column?.isNamed === false && !isTeam(game, column));
+  if (table.canScore && column && isNaming) {
+    return (
+      <PlayersSheet table={table} tappedId={column.id} onMore={() => setIsNaming(false)} onClose={onClose} />
+    );
+  }
   if (table.canScore) return <ColumnForm table={table} column={column} onClose={onClose} />;
   if (!column) return null;
   return (

@@ -1,5 +1,6 @@
 import {
   type Column,
+  columnDraft,
   type Draft,
   type GameEntry,
   isScorecard,
@@ -18,7 +19,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
 import type { GameTable } from '@/hooks/game/useGameTable';
-import { useNameGuest } from '@/hooks/game/useNameGuest';
+import { useRespell } from '@/hooks/game/useRespell';
 import { useLibrary } from '@/hooks/store/useDevice';
 
 import { ClaimRow } from './ClaimRow';
@@ -36,7 +37,7 @@ interface Props {
 export function ColumnForm({ table, column, onClose }: Props): ReactElement {
   const { game, group, play } = table;
   const library = useLibrary();
-  const nameGuest = useNameGuest();
+  const respell = useRespell();
   const roster = group?.roster;
   const [typed, setTyped] = useState<string>();
   const [startingScore, setStartingScore] = useState(column?.startingScore ?? null);
@@ -52,16 +53,14 @@ export function ColumnForm({ table, column, onClose }: Props): ReactElement {
   function save(chosenName: string, ...others: Draft<GameEntry>[]): void {
     if (error) return;
     const changes = {
-      ...renamedSeat(game, column, roster, chosenName),
+      ...renamedSeat(library, game, column, chosenName),
       ...(startingScore !== (column?.startingScore ?? null) && { startingScore }),
     };
     const isChanged = !column || Object.keys(changes).length > 0;
-    const own = { kind: 'column', columnId: column?.id ?? newColumnId(library), ...changes } as const;
+    const own = columnDraft(game, { columnId: column?.id ?? newColumnId(library), ...changes });
     const drafts = isChanged ? [own, ...others] : others;
     if (drafts.length > 0 && !play(...drafts)) return;
-    const claim = others.find((draft) => draft.kind === 'claim');
-    const isClaimed = claim ? claim.columnId !== null : column?.claimedBy === library.user.id;
-    if (isClaimed && !isTeam(game, column)) nameGuest(chosenName);
+    respell(column, chosenName);
     onClose();
   }
 

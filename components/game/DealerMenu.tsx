@@ -1,4 +1,4 @@
-import { isScorecard } from '@game-night/core';
+import { dealerDraft, isScorecard } from '@game-night/core';
 import type { ReactElement } from 'react';
 
 import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
@@ -15,7 +15,7 @@ export function DealerMenu({ table: { game, play }, onClose }: Props): ReactElem
   const choice = (label: string, columnId: string | null): MenuAction => ({
     label,
     icon: (game.dealerId ?? null) === columnId ? 'radio-button-on' : 'radio-button-off',
-    onPress: () => play({ kind: 'dealer', columnId, round }),
+    onPress: () => play(dealerDraft(game, columnId)),
   });
   const players = game.columns.filter((column) => !column.sittingOut);
   return (

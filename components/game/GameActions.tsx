@@ -30,7 +30,15 @@ export function GameActions({ table, onUndo, onFinish, onOpen, children }: Props
     <Row wrap gap={space.xs}>
       {children}
       {canScore && (
-        <Button compact grow icon="arrow-undo" label="Undo" disabled={!game.undoTarget} onPress={onUndo} />
+        <Button
+          compact
+          grow
+          repeats
+          icon="arrow-undo"
+          label="Undo"
+          disabled={!game.undoTarget}
+          onPress={onUndo}
+        />
       )}
       {canReopen && (
         <Button

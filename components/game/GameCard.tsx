@@ -1,4 +1,4 @@
-import { type Game, type GameSummary, isKeptBy, keeperName } from '@game-night/core';
+import { type Game, type GameSummary, isKeptBy, keeperName, namesAt, type Roster } from '@game-night/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -16,9 +16,9 @@ interface Props {
   summary: GameSummary;
 }
 
-function titleOf({ name, category, placings }: GameSummary): string {
-  const sides = placings.map(({ label }) => label).filter(Boolean);
-  return category === 'sideline' && sides.length === 2 ? sides.join(' vs ') : name;
+function titleOf(summary: GameSummary, roster: Roster | undefined): string {
+  const sides = summary.category === 'sideline' ? namesAt(summary, roster) : [];
+  return sides.length === 2 ? sides.join(' vs ') : summary.name;
 }
 
 /** A game in progress, which follows the score live while it is on screen. */
@@ -40,7 +40,7 @@ export function GameCard({ summary }: Props): ReactElement {
   return (
     <ListCard
       icon={CATEGORY_ICONS[summary.category]}
-      title={titleOf(summary)}
+      title={titleOf(summary, group?.roster)}
       subtitle={facts.filter(Boolean).join(' · ')}
       trailing={isActive && isShared && connection === 'online' && <LiveBadge />}
       onPress={() => navigation.navigate('Game', { gameId: summary.id })}

@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 
 import { MoveToGroupDialog } from '@/components/group/MoveToGroupDialog';
 import { BroadcastDialog } from '@/components/live/BroadcastDialog';
+import { RoundDialog } from '@/components/scorecard/RoundDialog';
 import type { GameTable } from '@/hooks/game/useGameTable';
 
 import { DealerMenu } from './DealerMenu';
 import { DeleteGameDialog } from './DeleteGameDialog';
 import { GameMenu } from './GameMenu';
-import { LateEntriesDialog } from './LateEntriesDialog';
 import { RemoveFromGroupDialog } from './RemoveFromGroupDialog';
 import { TakeOverDialog } from './TakeOverDialog';
 
-export type GameDialog = 'menu' | 'dealer' | 'broadcast' | 'move' | 'takeOver' | 'late' | 'remove' | 'delete';
+export type GameDialog =
+  'menu' | 'dealer' | 'round' | 'broadcast' | 'move' | 'takeOver' | 'remove' | 'delete';
 
 interface Props {
   table: GameTable;
@@ -26,10 +27,10 @@ export function GameDialogs({ table, open, onOpen }: Props): ReactElement {
     <>
       {open === 'menu' && <GameMenu table={table} onOpen={onOpen} onClose={close} />}
       {open === 'dealer' && table.canScore && <DealerMenu table={table} onClose={close} />}
+      {open === 'round' && table.canScore && <RoundDialog table={table} onClose={close} />}
       {open === 'broadcast' && <BroadcastDialog game={game} onClose={close} />}
       {open === 'move' && <MoveToGroupDialog game={game} onClose={close} />}
       {open === 'takeOver' && <TakeOverDialog table={table} onClose={close} />}
-      {open === 'late' && table.isKeeper && <LateEntriesDialog table={table} onClose={close} />}
       {open === 'remove' && <RemoveFromGroupDialog game={game} onClose={close} />}
       {open === 'delete' && <DeleteGameDialog game={game} onClose={close} />}
     </>

@@ -1,4 +1,12 @@
-import { describeEntry, type Game, type GameView, isScorecard, rulesKeyOf } from '@game-night/core';
+import {
+  describeEntry,
+  describeUndone,
+  type Game,
+  type GameView,
+  isScorecard,
+  rulesKeyOf,
+  stepToUndo,
+} from '@game-night/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -14,9 +22,11 @@ import { size, space } from '@/constants/theme';
 import { type BoardGuard, BoardGuardContext } from '@/hooks/game/boardGuard';
 import { useGameSounds } from '@/hooks/game/useGameSounds';
 import { type GameTable, useGameTable } from '@/hooks/game/useGameTable';
+import { useNameGuest } from '@/hooks/game/useNameGuest';
 import { useLibrary } from '@/hooks/store/useDevice';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useStayAwake } from '@/hooks/useStayAwake';
+import { showToast } from '@/services/toast';
 
 import { ColumnDialog } from './ColumnDialog';
 import { CurrentTable } from './CurrentTable';
@@ -47,6 +57,7 @@ export function GameFrame({ game, sync }: Props): ReactElement {
   const [editedId, setEditedId] = useState<string>();
   useStayAwake(game.status !== 'finished');
   useGameSounds(game.id);
+  useNameGuest(game);
 
   const { Board, fullscreenInLandscape } = boardFor(rulesKeyOf(game.type));
   const isFullscreen = isLandscape && height < ROOM_FOR_TITLE && fullscreenInLandscape === true;
@@ -61,8 +72,11 @@ export function GameFrame({ game, sync }: Props): ReactElement {
 
   function undo(): void {
     // The button may have been drawn before the latest entry.
-    const target = library.games.log(game.id).view.get().game?.undoTarget;
-    if (target) guarded('undo', () => table.play({ kind: 'undo', target }));
+    const log = library.games.log(game.id);
+    const before = log.view.get().game ?? game;
+    const step = stepToUndo(before, log.entries.values());
+    if (!before.undoTarget || !table.play({ kind: 'undo', target: before.undoTarget })) return;
+    showToast(describeUndone(log.view.get().game ?? before, step));
   }
 
   const finish = (): void => guarded('finish', () => navigation.navigate('Finish', { gameId: game.id }));
@@ -95,12 +109,12 @@ export function GameFrame({ game, sync }: Props): ReactElement {
       >
         <Notices />
         <SyncProblems logId={game.id} sync={sync} describe={(entry) => describeEntry(game, entry)} />
-        <GameStanding table={table} isBrief={isFullscreen} onOpen={setDialog} />
+        <GameStanding table={table} isBrief={isFullscreen} />
       </ScrollView>
     </>
   );
   const actions = (
-    <GameActions table={table} onUndo={undo} onFinish={finish} onOpen={setDialog}>
+    <GameActions table={table} onUndo={() => guarded('undo', undo)} onFinish={finish} onOpen={setDialog}>
       {isFullscreen && (
         <>
           <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />

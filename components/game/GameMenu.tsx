@@ -1,9 +1,10 @@
-import { isScorecard } from '@game-night/core';
+import { isScorecard, setFlagging } from '@game-night/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import type { GameTable } from '@/hooks/game/useGameTable';
+import { attempt } from '@/hooks/store/attempt';
 import { useSession } from '@/hooks/store/useDevice';
 
 import type { GameDialog } from './GameDialogs';
@@ -15,9 +16,9 @@ interface Props {
 }
 
 export function GameMenu({ table, onOpen, onClose }: Props): ReactElement {
-  const { game, group, canScore, canTakeOver, canReopen, play } = table;
+  const { game, group, canScore, canTakeOver, canReopen } = table;
   const navigation = useNavigation();
-  const { user } = useSession();
+  const { user, library } = useSession();
   const { groupId, createdBy } = game.info;
   const isCreator = createdBy === user.id;
   const names = game.columns.filter((column) => !column.sittingOut).map((column) => column.name);
@@ -39,10 +40,16 @@ export function GameMenu({ table, onOpen, onClose }: Props): ReactElement {
           icon: 'ellipse-outline',
           onPress: () => onOpen('dealer'),
         },
+        card &&
+          card.detail.rounds.length > 0 && {
+            label: 'Insert or delete a round',
+            icon: 'list-outline',
+            onPress: () => onOpen('round'),
+          },
         card && {
           label: card.detail.flagging ? 'Stop flagging doubtful scores' : 'Flag doubtful scores',
           icon: 'flag-outline',
-          onPress: () => play({ kind: 'flagging', on: !card.detail.flagging }),
+          onPress: () => attempt(() => setFlagging(library, card, !card.detail.flagging)),
         },
         canTakeOver &&
           game.status === 'finished' &&

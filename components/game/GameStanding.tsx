@@ -1,34 +1,26 @@
-import { counted } from '@game-night/core';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import type { GameTable } from '@/hooks/game/useGameTable';
 import { useWasKeeper } from '@/hooks/game/useWasKeeper';
 
-import type { GameDialog } from './GameDialogs';
+import { LatePlayNotice } from './LatePlayNotice';
 
 interface Props {
   table: GameTable;
   /** Leaves out what a fullscreen board shows by itself. */
   isBrief: boolean;
-  onOpen(dialog: GameDialog): void;
 }
 
 /** Says who is scoring, what awaits review, and when there is a result. */
-export function GameStanding({ table, isBrief, onOpen }: Props): ReactElement {
+export function GameStanding({ table, isBrief }: Props): ReactElement {
   const { game, isKeeper, canScore, keeper } = table;
   const wasKeeper = useWasKeeper(game);
   const isFinished = game.status === 'finished';
   const isFollowing = !isKeeper && !isFinished;
   return (
     <>
-      {isKeeper && game.lateEntries.length > 0 && (
-        <Banner
-          tone="warning"
-          message={`${counted(game.lateEntries.length, 'late entry', 'late entries')} from the last scorekeeper`}
-          action={{ label: 'Review', onPress: () => onOpen('late') }}
-        />
-      )}
+      <LatePlayNotice table={table} />
       {isFollowing && wasKeeper && (
         <Banner
           icon="swap-horizontal"

@@ -1,5 +1,6 @@
 import {
   type Column,
+  columnDraft,
   type Draft,
   type GameEntry,
   isScorecard,
@@ -36,6 +37,7 @@ export function SeatControls({ table: { game, play }, column, write }: Props): R
     return (
       <IconButton
         disc
+        repeats
         icon={by < 0 ? 'arrow-back' : 'arrow-forward'}
         label={by < 0 ? 'Move earlier' : 'Move later'}
         disabled={!columnIds}
@@ -67,7 +69,7 @@ export function SeatControls({ table: { game, play }, column, write }: Props): R
           grow
           icon={sittingOut ? 'play-outline' : 'pause-outline'}
           label={sittingOut ? 'Come back' : 'Sit out'}
-          onPress={() => write({ kind: 'column', columnId, sittingOut: !sittingOut })}
+          onPress={() => write(columnDraft(game, { columnId, sittingOut: !sittingOut }))}
         />
         {isCard && game.columns.length > 1 && (
           <Button compact grow icon="trash-outline" label="Remove" onPress={remove} />

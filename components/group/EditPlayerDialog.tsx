@@ -1,6 +1,7 @@
 import { editPlayer, type Group, type Player } from '@game-night/core';
 import { type ReactElement, useState } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { ColorPicker } from '@/components/ui/ColorPicker';
 import { useLibrary } from '@/hooks/store/useDevice';
 
@@ -27,7 +28,13 @@ export function EditPlayerDialog({ group, player, onClose }: Props): ReactElemen
       onSubmit={(name) => editPlayer(library, group.roster, shown, { name, color })}
       onClose={onClose}
     >
-      <ColorPicker label="Colour" value={color} onChange={setColor} />
+      {player.linkedUserId === library.user.id ? (
+        <AppText variant="small" muted>
+          Your colour is the one that you chose in Settings.
+        </AppText>
+      ) : (
+        <ColorPicker label="Colour" value={color} onChange={setColor} />
+      )}
     </NameDialog>
   );
 }

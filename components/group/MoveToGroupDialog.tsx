@@ -46,7 +46,7 @@ export function MoveToGroupDialog({ game, onClose }: Props): ReactElement {
   const [asked, setAsked] = useState<RosterMatch>();
   const [isCreating, setIsCreating] = useState(false);
   const group = groups.find(({ id }) => id === chosenId) ?? groups[0];
-  const matches = (group ? matchToRoster(game, library.rosterOf(homeId), group.roster) : []).map((match) =>
+  const matches = (group ? matchToRoster(game, group.roster) : []).map((match) =>
     picks.has(match.key) ? { ...match, player: picks.get(match.key) } : match,
   );
   const move = useAction(async ({ id, name }: Group) => {

@@ -1,16 +1,7 @@
-import {
-  canMerge,
-  changePlayer,
-  type Group,
-  inRosterOrder,
-  mergePlayers,
-  type Player,
-  roleOf,
-} from '@game-night/core';
+import { canMerge, changePlayer, type Group, inRosterOrder, type Player, roleOf } from '@game-night/core';
 import { type ReactElement, useState } from 'react';
 
 import { ActionMenu } from '@/components/ui/ActionMenu';
-import { ConfirmAction } from '@/components/ui/ConfirmAction';
 import { IconButton } from '@/components/ui/IconButton';
 import { attempt } from '@/hooks/store/attempt';
 import { useLibrary } from '@/hooks/store/useDevice';
@@ -18,6 +9,7 @@ import { showToast } from '@/services/toast';
 
 import { ChoiceDialog } from './ChoiceDialog';
 import { EditPlayerDialog } from './EditPlayerDialog';
+import { MergeDialog } from './MergeDialog';
 
 interface Props {
   group: Group;
@@ -82,15 +74,7 @@ export function PlayerMenu({ group, player, disc }: Props): ReactElement {
           onClose={close}
         />
       )}
-      {typeof step === 'object' && (
-        <ConfirmAction
-          title={`Merge ${name} into ${step.into.name}?`}
-          message={`Every game of ${name}’s will count as ${step.into.name}’s. You can undo this on ${step.into.name}’s page.`}
-          confirmLabel="Merge"
-          act={() => mergePlayers(library, player, step.into)}
-          onClose={close}
-        />
-      )}
+      {typeof step === 'object' && <MergeDialog player={player} into={step.into} onClose={close} />}
     </>
   );
 }

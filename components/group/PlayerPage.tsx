@@ -33,6 +33,13 @@ export function PlayerPage({ group, player }: Props): ReactElement {
     [all, group, player],
   );
 
+  const shelf = library.rosterOf(null);
+  const onShelf = player.linkedUserId === library.user.id ? undefined : shelf?.player(player.id);
+  const mergedIn = [
+    ...group.roster.mergedPlayers(player.id),
+    ...((onShelf && shelf?.mergedPlayers(onShelf.id)) ?? []),
+  ];
+
   function part(merged: Player): void {
     undoMerge(library, merged);
     showToast(`${merged.name} is a separate player again`);
@@ -52,7 +59,7 @@ export function PlayerPage({ group, player }: Props): ReactElement {
           </AppText>
         </View>
       </Row>
-      {group.roster.mergedPlayers(player.id).map((merged) => (
+      {mergedIn.map((merged) => (
         <Banner
           key={merged.id}
           icon="git-merge-outline"

@@ -39,7 +39,7 @@ export function RosterTab({ group, results }: Props): ReactElement {
       contentContainerStyle={listStyles.page}
       ListHeaderComponent={
         <View style={listStyles.stack}>
-          <NamesakeOffers group={group} />
+          <NamesakeOffers roster={group.roster} />
           {(everyone.length >= SEARCH_FROM || query !== '') && (
             <SearchField label="Search players" value={query} onChangeText={setQuery} />
           )}

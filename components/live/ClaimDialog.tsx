@@ -14,7 +14,7 @@ interface Props {
 }
 
 function explain(isHeld: boolean, isTaken: boolean, canShare: boolean): string {
-  if (isHeld) return 'This is your column.';
+  if (isHeld && canShare) return 'This is your column.';
   if (isTaken) return 'This column is already claimed. If that is a mistake, the scorekeeper can clear it.';
   return canShare
     ? 'Your column comes first, in your colour, and the result goes into your history.'
@@ -22,12 +22,12 @@ function explain(isHeld: boolean, isTaken: boolean, canShare: boolean): string {
 }
 
 export function ClaimDialog({ column, watched, onClose }: Props): ReactElement {
-  const { myColumnId, canShare, isShared, claim } = watched;
+  const { myColumnId, canShare, heldBy, claim } = watched;
   // A choice made on this screen alone can still become a real claim, after signing in.
-  const isHeld = column.id === myColumnId && (isShared || !canShare);
+  const isHeld = column.id === myColumnId && (heldBy !== undefined || !canShare);
   const isTaken = canShare && column.claimed && !isHeld;
 
-  const actions = (
+  const actions = !(isHeld && heldBy === 'roster') && (
     <Button
       grow
       variant={isHeld || isTaken ? 'soft' : 'action'}

@@ -68,11 +68,12 @@ export function LiveBoard({ server, code, board, isConnected, hasEnded }: Props)
             key={line.column.id}
             line={isMine ? { ...line, column: { ...line.column, color: user.color } } : line}
             isMine={isMine}
+            isHeld={isMine && watched.heldBy !== undefined}
             onPress={hasEnded ? undefined : () => setOpenId(line.column.id)}
           />
         );
       })}
-      {!myColumnId && !hasEnded && (
+      {!(watched.canShare ? watched.heldBy : myColumnId) && !hasEnded && (
         <AppText variant="small" center>
           Playing? Tap your name to claim your column.
         </AppText>

@@ -16,7 +16,7 @@ interface Props {
 const ROW_HEIGHT = 36;
 const COLUMN_WIDTH = 64;
 const LABEL_WIDTH = 120;
-/** Fits "Column 4". A longer name is cut, so that it does not push other players' scores out of view. */
+/** Fits "Player 4". A longer name is cut, so that it does not push other players' scores out of view. */
 const NAME_WIDTH = 68;
 const PLAYERS_IN_VIEW = 4;
 

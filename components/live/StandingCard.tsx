@@ -11,12 +11,19 @@ import type { StandingLine } from '@/utils/liveView';
 interface Props {
   line: StandingLine;
   isMine: boolean;
+  /** Its result will be the viewer's. */
+  isHeld: boolean;
   onPress: (() => void) | undefined;
 }
 
-export function StandingCard({ line: { column, place, note, leads }, isMine, onPress }: Props): ReactElement {
+export function StandingCard({
+  line: { column, place, note, leads },
+  isMine,
+  isHeld,
+  onPress,
+}: Props): ReactElement {
   const total = formatNumber(column.total);
-  const you = isMine ? 'You' : '';
+  const you = isHeld ? 'You' : '';
   return (
     <ListCard
       title={column.label}

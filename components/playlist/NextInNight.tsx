@@ -14,7 +14,7 @@ import { UpNext } from './UpNext';
 export function NextInNight({ game }: { game: Game }): ReactElement | null {
   const navigation = useNavigation();
   const group = useGroup(game.info.groupId)?.group;
-  const progress = useNights(group).find(({ slots }) => slots.some(({ summary }) => summary?.id === game.id));
+  const progress = useNights(group).find(({ night }) => night.turns.some(({ gameId }) => gameId === game.id));
   if (!group || !progress || game.status !== 'finished') return null;
   const { night, current } = progress;
   // The list of games learns of the finish a moment after the board does.

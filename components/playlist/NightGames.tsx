@@ -28,13 +28,14 @@ export function NightGames({ group, progress }: Props): ReactElement {
   const navigation = useNavigation();
   const actions = useNightActions(group, progress);
   const [menuPosition, setMenuPosition] = useState(-1);
-  const { night, slots, results } = progress;
+  const { night, slots } = progress;
   const chosen = slots[menuPosition];
 
-  function noteOn({ state, summary, type }: NightSlot): string {
-    const lines = results.find((result) => result.summary === summary)?.lines ?? [];
-    const winners = lines.filter(({ place }) => place === 1).map(({ name }) => name);
-    if (winners.length > 0) return `${listed(winners)} won`;
+  function noteOn({ state, results, type }: NightSlot): string {
+    const wins = results.map(({ lines }) => {
+      return `${listed(lines.filter(({ place }) => place === 1).map(({ name }) => name))} won`;
+    });
+    if (wins.length > 0) return [...wins, ...(state === 'playing' ? [STATES.playing.text] : [])].join(' · ');
     return state === 'upcoming' && (night.isEnded || !type) ? 'Not played' : STATES[state].text;
   }
 
@@ -74,7 +75,9 @@ export function NightGames({ group, progress }: Props): ReactElement {
               chosen.state !== 'finished' && {
                 label: 'Skip',
                 icon: 'play-skip-forward-outline',
-                hint: chosen.summary && 'Its scores stay in the group, but will not count for the night.',
+                hint:
+                  chosen.summary &&
+                  'Its scores stay in the group. It counts for the night only if someone finishes it.',
                 onPress: () => actions.skip(chosen),
               },
           ]}

@@ -27,7 +27,7 @@ export function NightTableForm({ group, progress, slot, type }: Props): ReactEle
       {!!gameId && (
         <Banner
           tone="warning"
-          message="This game has already been started. Starting again takes its place in the night."
+          message="This game has already been started. If you start it again, each that is finished counts."
           action={{ label: 'Open', onPress: () => navigation.navigate('Game', { gameId }) }}
         />
       )}

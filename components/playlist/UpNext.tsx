@@ -1,4 +1,4 @@
-import type { Group, NightProgress, NightSlot } from '@game-night/core';
+import { type Group, namesAt, type NightProgress, type NightSlot } from '@game-night/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -33,12 +33,7 @@ export function UpNext({ group, progress, slot, children }: Props): ReactElement
           {name}
         </AppText>
         <AppText variant="small" muted>
-          {summary
-            ? summary.placings
-                .map(({ label }) => label)
-                .filter(Boolean)
-                .join(', ')
-            : names}
+          {summary ? namesAt(summary, group.roster).join(', ') : names}
         </AppText>
       </View>
       {summary ? (

@@ -14,15 +14,15 @@ interface Props {
   name: string;
   total: number;
   place: number | null;
-  isSpare: boolean;
+  missedPlay: boolean;
   isLeading: boolean;
   width: number;
   scale: number;
 }
 
 export const ColumnTotal = memo(function ColumnTotal(props: Props): ReactElement {
-  const { entry, id, name, total, place, isSpare, isLeading, width, scale } = props;
-  const placing = isSpare ? '' : place === null ? 'unplaced' : ordinal(place);
+  const { entry, id, name, total, place, missedPlay, isLeading, width, scale } = props;
+  const placing = place !== null ? ordinal(place) : missedPlay ? 'unplaced' : '';
   return (
     <View
       accessible

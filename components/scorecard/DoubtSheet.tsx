@@ -1,14 +1,7 @@
-import {
-  type CellRef,
-  type Doubt,
-  type Draft,
-  formatNumber,
-  type GameEntry,
-  LARGE_SCORE,
-} from '@game-night/core';
+import { type CellRef, type Doubt, formatNumber, LARGE_SCORE } from '@game-night/core';
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,17 +10,16 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
+import { Scrim } from '@/components/ui/Scrim';
 import { colors, radius, size, space } from '@/constants/theme';
 
 interface Props {
   doubts: readonly Doubt[];
-  play(...drafts: Draft<GameEntry>[]): void;
+  onConfirm(doubts: readonly Doubt[]): void;
+  /** Such scores are usual in this game. */
+  onNormal(): void;
   onEdit(cell: CellRef): void;
-  /** No doubt is left, or the keeper chose to go on regardless. */
-  onDone(): void;
   onClose(): void;
-  /** The sheet stands between the keeper and Finish. */
-  isFinishing: boolean;
 }
 
 function reasonOf({ usual }: Doubt): string {
@@ -35,20 +27,10 @@ function reasonOf({ usual }: Doubt): string {
   return `Their earlier rounds average ${formatNumber(usual)}`;
 }
 
-export function DoubtSheet({ doubts, play, onEdit, onDone, onClose, isFinishing }: Props): ReactElement {
+export function DoubtSheet({ doubts, onConfirm, onNormal, onEdit, onClose }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const margin = Math.max((width - size.contentWidth) / 2, insets.left, insets.right);
-
-  function confirm(chosen: readonly Doubt[]): void {
-    play(...chosen.map(({ columnId, round }) => ({ kind: 'confirm', columnId, round }) as const));
-    if (chosen.length === doubts.length) onDone();
-  }
-
-  function stopFlagging(): void {
-    play({ kind: 'flagging', on: false });
-    onDone();
-  }
 
   const header = (
     <View style={styles.header}>
@@ -62,16 +44,18 @@ export function DoubtSheet({ doubts, play, onEdit, onDone, onClose, isFinishing 
         These look unusual. They count as they stand.
       </AppText>
       {doubts.length > 1 && (
-        <Button compact variant="action" label="Confirm all" onPress={() => confirm(doubts)} />
+        <Button compact variant="action" label="Confirm all" onPress={() => onConfirm(doubts)} />
       )}
     </View>
   );
 
   const footer = (
-    <Row wrap style={styles.footer}>
-      {isFinishing && <Button compact grow label="Finish anyway" onPress={onDone} />}
-      <Button compact grow label="Stop flagging in this game" onPress={stopFlagging} />
-    </Row>
+    <View style={styles.footer}>
+      <Button compact label="Normal in this game" onPress={onNormal} />
+      <AppText variant="caption" muted center>
+        Stops the flags, also the next time that you play it.
+      </AppText>
+    </View>
   );
 
   function cardOf(doubt: Doubt): ReactElement {
@@ -97,7 +81,7 @@ export function DoubtSheet({ doubts, play, onEdit, onDone, onClose, isFinishing 
             variant="solid"
             label="Confirm"
             aria-label={`Confirm ${where}`}
-            onPress={() => confirm([doubt])}
+            onPress={() => onConfirm([doubt])}
           />
         </Row>
       </Card>
@@ -115,13 +99,7 @@ export function DoubtSheet({ doubts, play, onEdit, onDone, onClose, isFinishing 
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
+        <Scrim onPress={onClose} />
         <BottomSheet
           enablePanDownToClose
           // Left as one accessible element, the sheet would hide its buttons from a screen reader.
@@ -158,7 +136,7 @@ const styles = StyleSheet.create({
   },
   list: { paddingHorizontal: space.lg, paddingTop: space.sm },
   header: { gap: space.sm },
-  footer: { marginTop: space.md },
+  footer: { gap: space.xs, marginTop: space.md },
   words: { flex: 1 },
   card: { marginTop: space.sm, backgroundColor: colors.tint },
 });

@@ -34,7 +34,6 @@ export const Keypad = memo(function Keypad({ entry, keyHeight }: Props): ReactEl
     return (
       <TapKey
         key={key}
-
         aria-label={sign?.label}
         disabled={disabled}
         onPress={() => entry.press(key)}
@@ -60,6 +59,11 @@ export const Keypad = memo(function Keypad({ entry, keyHeight }: Props): ReactEl
         </View>
       ))}
       <View style={row}>
+        <TapKey repeats={false} disabled={disabled} onPress={() => entry.restZero()} style={styles.key}>
+          <AppText variant="label" maxFontSizeMultiplier={1.3}>
+            Rest 0
+          </AppText>
+        </TapKey>
         {keyFor('0')}
         <TapKey disabled={disabled} onPress={() => entry.next()} style={[styles.key, styles.next]}>
           <AppText variant="strong" maxFontSizeMultiplier={1.6}>
@@ -81,5 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.tint,
   },
-  next: { backgroundColor: colors.action },
+  next: { flexGrow: 2, flexBasis: space.xs, backgroundColor: colors.action },
 });

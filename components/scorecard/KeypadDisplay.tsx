@@ -1,4 +1,4 @@
-import { formatNumber, LIMITS, roundTitle, typedScore } from '@game-night/core';
+import { roundTitle, typingProblem } from '@game-night/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { colors, size, space } from '@/constants/theme';
-import type { EntryState, ScoreEntry } from '@/hooks/game/ScoreEntry';
+import type { ScoreEntry } from '@/hooks/game/ScoreEntry';
 import { useWatchedAfterPaint, useWatchedPart } from '@/hooks/store/useWatched';
 
 import { TypedSum } from './TypedSum';
@@ -16,19 +16,15 @@ interface Props {
   onHide: (() => void) | undefined;
 }
 
-function isPastLimit({ typed }: EntryState): boolean {
-  return Math.abs(typedScore(typed ?? '') ?? 0) > LIMITS.score;
-}
-
 export const KeypadDisplay = memo(function KeypadDisplay({ entry, onHide }: Props): ReactElement {
-  const isTooLarge = useWatchedPart(entry.state, isPastLimit);
+  const problem = useWatchedPart(entry.state, ({ typed = '' }) => typingProblem(typed, true));
   const { game, cursor, saved } = useWatchedAfterPaint(entry.place);
   return (
     <Row gap={0} style={[styles.display, !onHide && styles.inset]}>
       {onHide && <IconButton icon="chevron-down" label="Hide keypad" onPress={onHide} />}
-      {isTooLarge ? (
+      {problem ? (
         <AppText role="alert" variant="caption" color={colors.badText} style={styles.words}>
-          {`The limit is ${formatNumber(LIMITS.score)}`}
+          {problem}
         </AppText>
       ) : (
         <Row gap={0} style={styles.words}>

@@ -2,20 +2,38 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/theme';
 
 interface Props {
+  round: number;
   text: string;
   top: number;
   height: number;
+  onPress: ((round: number) => void) | undefined;
 }
 
-export const RoundLabel = memo(function RoundLabel({ text, top, height }: Props): ReactElement {
-  return (
-    <View style={[styles.label, { top, height }]}>
-      <AppText variant="caption" muted center numberOfLines={2} maxFontSizeMultiplier={1.4}>
-        {text}
-      </AppText>
+/** Each cell says its own round, so a screen reader meets a label only where it is a button. */
+export const RoundLabel = memo(function RoundLabel({
+  round,
+  text,
+  top,
+  height,
+  onPress,
+}: Props): ReactElement {
+  const style = [styles.label, { top, height }];
+  const words = (
+    <AppText variant="caption" muted center numberOfLines={2} maxFontSizeMultiplier={1.4}>
+      {text}
+    </AppText>
+  );
+  return onPress ? (
+    <Touchable aria-label={`Options for round ${round}`} onPress={() => onPress(round)} style={style}>
+      {words}
+    </Touchable>
+  ) : (
+    <View aria-hidden style={style}>
+      {words}
     </View>
   );
 });

@@ -34,7 +34,8 @@ interface Props {
   entry: ScoreEntry;
   doubts: readonly Doubt[];
   onColumnPress: (columnId: string) => void;
-  /** Both are absent on a card that only shows. */
+  /** These are absent on a card that only shows. */
+  onRoundPress: ((round: number) => void) | undefined;
   onCellPress: ((cell: CellRef, isFlagged: boolean) => void) | undefined;
   onAddColumn: (() => void) | undefined;
 }
@@ -46,7 +47,8 @@ const NO_LANES: readonly Lane[] = [];
 
 /** The rounds scroll both ways between names and totals that stay in view. Only what is near is drawn. */
 export function ScoreGrid(props: Props): ReactElement {
-  const { game, columns, myColumnId, cursor, entry, doubts, onColumnPress, onCellPress, onAddColumn } = props;
+  const { game, columns, myColumnId, cursor, entry, doubts } = props;
+  const { onColumnPress, onRoundPress, onCellPress, onAddColumn } = props;
   const { rounds, currentRound, roundLimit } = game.detail;
   const screen = useWindowDimensions();
   const [frame, setFrame] = useState<{ width: number; height: number }>();
@@ -133,7 +135,9 @@ export function ScoreGrid(props: Props): ReactElement {
       <View style={[styles.headerGround, { height: rowHeight }]} />
       <View style={{ width: gutter }}>
         <View style={[styles.corner, { height: rowHeight }]}>
-          {onAddColumn && <IconButton icon="add-circle-outline" label="Add column" onPress={onAddColumn} />}
+          {onAddColumn && (
+            <IconButton repeats icon="add-circle-outline" label="Add column" onPress={onAddColumn} />
+          )}
         </View>
         <RoundLabels
           type={game.type}
@@ -141,8 +145,10 @@ export function ScoreGrid(props: Props): ReactElement {
           end={rowsEnd}
           rowsAbove={rowsAbove}
           lastRound={isFinished ? shownRounds : Math.max(roundLimit ?? Infinity, shownRounds)}
+          played={rounds.length}
           rowHeight={rowHeight}
           scrollY={scrollY}
+          onPress={onRoundPress}
         />
         <View aria-hidden style={[styles.corner, { height: totalsHeight }]}>
           <AppText variant="caption" muted maxFontSizeMultiplier={1.4}>
@@ -198,7 +204,7 @@ export function ScoreGrid(props: Props): ReactElement {
             </View>
           </Animated.ScrollView>
           <View style={[styles.line, { height: totalsHeight, paddingLeft: left }]}>
-            {drawn.map(({ id, name, total, place, isSpare }) => (
+            {drawn.map(({ id, name, total, place, isSpare, missedPlay }) => (
               <ColumnTotal
                 key={id}
                 entry={entry}
@@ -206,7 +212,7 @@ export function ScoreGrid(props: Props): ReactElement {
                 name={name}
                 total={total}
                 place={place}
-                isSpare={isSpare}
+                missedPlay={missedPlay && !isSpare}
                 isLeading={place === 1 && hasLeader}
                 width={columnWidth}
                 scale={scale}

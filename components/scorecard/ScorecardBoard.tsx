@@ -1,4 +1,11 @@
-import { type CellRef, doubtsOf, newColumnId, type ScorecardDetail, startingOffers } from '@game-night/core';
+import {
+  type CellRef,
+  columnDraft,
+  doubtsOf,
+  newColumnId,
+  type ScorecardDetail,
+  startingOffers,
+} from '@game-night/core';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +26,7 @@ import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { DoubtReview } from './DoubtReview';
 import { Keypad } from './Keypad';
 import { KeypadDisplay } from './KeypadDisplay';
+import { RoundDialog } from './RoundDialog';
 import { ScoreGrid } from './ScoreGrid';
 
 /** Keys grow with the window, between the smallest target and this. */
@@ -36,23 +44,16 @@ export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement
   const entry = useScoreEntry(game, play);
   const { cursor } = useWatchedAfterPaint(entry.place);
   const doubts = useMemo(() => doubtsOf(game), [game]);
-  const [review, setReview] = useState<{ first?: CellRef; then?: () => void }>();
+  const [reviewed, setReviewed] = useState<CellRef>();
+  const [editedRound, setEditedRound] = useState<number>();
   const [isAdding, setIsAdding] = useState(false);
   const [isHidden, setIsHidden] = useState(false);
   const [boardHeight, setBoardHeight] = useState(height);
   useScoreKeys(entry, canScore);
 
   useBoardGuard({
-    undo(proceed) {
-      if (entry.discard()) return;
-      entry.followUndo();
-      proceed();
-    },
-    finish(proceed) {
-      if (!entry.save()) return;
-      if (doubtsOf(entry.game).length > 0) setReview({ then: proceed });
-      else proceed();
-    },
+    undo: (proceed) => entry.discard() || entry.followUndo(proceed),
+    finish: (proceed) => entry.save() && proceed(),
   });
 
   const onCellPress = useCallback(
@@ -60,11 +61,8 @@ export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement
       entry.select(cell);
       setIsHidden(false);
       // Selecting saves what was typed, which may have been this very cell's correction.
-      setReview(
-        isFlagged && doubtsOf(entry.game).some((doubt) => isSameCell(doubt, cell))
-          ? { first: cell }
-          : undefined,
-      );
+      const isDoubtful = isFlagged && doubtsOf(entry.game).some((doubt) => isSameCell(doubt, cell));
+      setReviewed(isDoubtful ? cell : undefined);
     },
     [entry],
   );
@@ -72,8 +70,10 @@ export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement
   const addColumn = useCallback(() => {
     if (!entry.save()) return;
     if (startingOffers(entry.game)) setIsAdding(true);
-    else play({ kind: 'column', columnId: newColumnId(library) });
+    else play(columnDraft(entry.game, { columnId: newColumnId(library) }));
   }, [entry, play, library]);
+  const editColumn = useCallback((id: string) => entry.save() && onColumnPress(id), [entry, onColumnPress]);
+  const editRound = useCallback((round: number) => entry.save() && setEditedRound(round), [entry]);
   const hideKeypad = useCallback(() => entry.save() && setIsHidden(true), [entry]);
 
   const isSideBySide = isLandscape && canScore;
@@ -95,7 +95,8 @@ export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement
           cursor={cursor}
           entry={entry}
           doubts={doubts}
-          onColumnPress={onColumnPress}
+          onColumnPress={editColumn}
+          onRoundPress={canScore ? editRound : undefined}
           onCellPress={canScore ? onCellPress : undefined}
           onAddColumn={canScore ? addColumn : undefined}
         />
@@ -113,19 +114,19 @@ export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement
           </View>
         </View>
       )}
-      {review && canScore && (
+      {reviewed && canScore && (
         <DoubtReview
           entry={entry}
-          first={review.first}
+          first={reviewed}
           play={play}
-          isFinishing={review.then !== undefined}
           onEdit={({ columnId, round }) => onCellPress({ columnId, round }, false)}
-          onDone={() => {
-            setReview(undefined);
-            review.then?.();
-          }}
-          onClose={() => setReview(undefined)}
+          onClose={() => setReviewed(undefined)}
         />
+      )}
+      {editedRound !== undefined && canScore && (
+        <CurrentTable game={game}>
+          {(now) => <RoundDialog table={now} round={editedRound} onClose={() => setEditedRound(undefined)} />}
+        </CurrentTable>
       )}
       {isAdding && canScore && (
         <CurrentTable game={game}>

@@ -8,11 +8,13 @@ import {
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NamesakeOffers } from '@/components/group/NamesakeOffers';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import { space } from '@/constants/theme';
+import { usePlayerLabel } from '@/hooks/group/usePlayerLabel';
 import type { LineupDraft } from '@/hooks/setup/useLineup';
 import { attempt } from '@/hooks/store/attempt';
 
@@ -28,6 +30,7 @@ export function PlayerPicker({ draft, lastTable }: Props): ReactElement {
   const { lineup, roster, change, typed } = draft;
   const [showsAll, setShowsAll] = useState(false);
   const active = roster ? activePlayers(roster) : [];
+  const labelOf = usePlayerLabel(active);
   const isLong = active.length > FIRST_PLAYERS;
   // In a long roster the name field doubles as its search.
   const search = isLong ? typed.trim() : '';
@@ -44,11 +47,12 @@ export function PlayerPicker({ draft, lastTable }: Props): ReactElement {
           onPress={() => change(lastTable)}
         />
       )}
+      {roster && <NamesakeOffers roster={roster} />}
       <View style={styles.chips}>
         {shown.map((player) => (
           <Chip
             key={player.id}
-            label={player.name}
+            label={labelOf(player)}
             selected={lineup.sitters.some((sitter) => sitter.player?.id === player.id)}
             onPress={() => {
               attempt(() => change(withPlayerToggled(lineup, player)));

@@ -1,6 +1,6 @@
 import {
   describeGameType,
-  describeTeam,
+  teamNameOf,
   type GameSetup,
   type GameType,
   type Group,
@@ -110,7 +110,7 @@ export function TableSetup({ type, group, initial, children, onStart }: Props): 
         <SidesSection
           type={type}
           draft={match}
-          standIns={ownSideFirst(draft.lineup, library.user.id).map(describeTeam)}
+          standIns={ownSideFirst(draft.lineup, library.user.id).map(teamNameOf)}
         />
       )}
       <SettingsSection settings={settings} />

@@ -81,6 +81,7 @@ export function CalculatorTool({ active }: Props): ReactElement {
           <Row key={row[0]}>
             {row.map((key) => (
               <Touchable
+                repeats
                 key={key}
                 aria-label={SPOKEN[key]}
                 onPress={() => {

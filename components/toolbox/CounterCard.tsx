@@ -51,7 +51,7 @@ export function CounterCard({
         {onRemove && <IconButton icon="close" label={`Remove ${called}`} onPress={onRemove} />}
       </Row>
       <Row>
-        <Touchable aria-label={`Minus for ${called}`} onPress={() => onStep(-1)} style={styles.step}>
+        <Touchable repeats aria-label={`Minus for ${called}`} onPress={() => onStep(-1)} style={styles.step}>
           <Icon name="remove" size={space.xl} />
         </Touchable>
         <AppText
@@ -64,6 +64,7 @@ export function CounterCard({
           {formatNumber(value)}
         </AppText>
         <Touchable
+          repeats
           aria-label={`Plus for ${called}`}
           onPress={() => onStep(1)}
           style={[styles.step, { backgroundColor: color }]}

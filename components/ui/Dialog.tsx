@@ -1,13 +1,5 @@
 import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  type ModalProps,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, type ModalProps, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, size, space } from '@/constants/theme';
@@ -17,6 +9,7 @@ import { AppText } from './AppText';
 import { afterDialogCloses, noteDialogClosed } from './dialogTurn';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { Scrim } from './Scrim';
 import { ToastHost } from './ToastHost';
 
 interface Props {
@@ -31,6 +24,8 @@ interface Props {
   actions?: ReactNode;
   /** Set while the dialog holds typed text, so that a stray tap outside does not lose it. */
   dirty?: boolean;
+  /** Rests on the bottom edge, within a thumb's reach, and leaves what is above it in view. */
+  sheet?: boolean;
 }
 
 const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
@@ -43,6 +38,7 @@ export function Dialog({
   picture,
   actions,
   dirty,
+  sheet,
 }: Props): ReactElement | null {
   const insets = useSafeAreaInsets();
   const isBeside = useIsLandscape() && !!picture;
@@ -59,7 +55,10 @@ export function Dialog({
   }, [visible]);
 
   if (!visible || !hasTurn) return null;
-  const margins = { marginTop: insets.top + space.md, marginBottom: insets.bottom + space.md };
+  const margins = [
+    { marginTop: insets.top + space.md },
+    sheet ? [styles.sheet, { paddingBottom: insets.bottom }] : { marginBottom: insets.bottom + space.md },
+  ];
   return (
     <Modal
       transparent
@@ -69,7 +68,7 @@ export function Dialog({
       supportedOrientations={ORIENTATIONS}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, sheet && styles.sheetScrim]}>
         <View onAccessibilityEscape={onClose} style={[styles.panel, margins, isBeside && styles.widePanel]}>
           {isBeside && <View style={styles.picture}>{picture}</View>}
           <View style={isBeside ? styles.besidePicture : styles.body}>
@@ -94,13 +93,7 @@ export function Dialog({
           </View>
         </View>
         {/* After the panel, since a browser puts the focus on the first thing in a dialog. */}
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={dirty ? undefined : onClose}
-          style={StyleSheet.absoluteFill}
-        />
+        <Scrim onPress={dirty ? undefined : onClose} />
       </KeyboardAvoidingView>
       <ToastHost />
     </Modal>
@@ -125,6 +118,8 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.dialog,
   },
+  sheetScrim: { justifyContent: 'flex-end', paddingHorizontal: 0 },
+  sheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
   widePanel: { maxWidth: size.contentWidth, flexDirection: 'row' },
   picture: { justifyContent: 'center', padding: space.lg, paddingRight: 0 },
   body: { flexShrink: 1 },

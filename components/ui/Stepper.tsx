@@ -22,6 +22,7 @@ export function Stepper({ label, value, onChange, min, max, step = 1 }: Props): 
       <AppText style={styles.label}>{label}</AppText>
       <IconButton
         disc
+        repeats
         icon="remove"
         label={`Decrease ${label}`}
         disabled={value <= min}
@@ -32,6 +33,7 @@ export function Stepper({ label, value, onChange, min, max, step = 1 }: Props): 
       </AppText>
       <IconButton
         disc
+        repeats
         icon="add"
         label={`Increase ${label}`}
         disabled={value >= max}

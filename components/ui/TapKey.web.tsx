@@ -3,13 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { opacity } from '@/constants/theme';
 
+import { useDoubleTapGuard } from './doubleTap';
 import type { TapKeyProps } from './TapKey';
 
 /**
  * A browser turns a touch into a click only after imitating a mouse and moving the focus, and makes no click
  * of two touches that overlap. So a finger acts at `touchend`, and `click` serves every other input.
  */
-export function TapKey({ onPress, disabled, style, ...rest }: TapKeyProps): ReactElement {
+export function TapKey(props: TapKeyProps): ReactElement {
+  const { onPress, disabled, style, repeats = true, meaning, ...rest } = props;
+  const accepts = useDoubleTapGuard({ repeats, meaning });
   const liftedHere = useRef(false);
   const events: ComponentProps<'button'> = {
     onPointerDown({ currentTarget, target, pointerId }) {
@@ -26,9 +29,9 @@ export function TapKey({ onPress, disabled, style, ...rest }: TapKeyProps): Reac
     onTouchEnd(event) {
       if (disabled || !liftedHere.current || !event.cancelable) return;
       event.preventDefault();
-      onPress();
+      if (accepts(event.changedTouches[0])) onPress();
     },
-    onClick: () => onPress(),
+    onClick: (event) => accepts(event) && onPress(),
   };
   return (
     <View

@@ -3,16 +3,27 @@ import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewSt
 
 import { opacity } from '@/constants/theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+import { type TapRules, useDoubleTapGuard } from './doubleTap';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'>, TapRules {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a button that dims while pressed or disabled. */
-export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactElement {
+/** The base of every control: a button that dims while pressed or disabled, and acts once on a double tap. */
+export function Touchable({
+  style,
+  disabled,
+  repeats,
+  meaning,
+  onPress,
+  ...rest
+}: TouchableProps): ReactElement {
+  const accepts = useDoubleTapGuard({ repeats, meaning });
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={(event) => accepts(event.nativeEvent) && onPress?.(event)}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />

@@ -3,7 +3,7 @@ import {
   finishGame,
   type Game,
   labelSchema,
-  previewFinish,
+  previewGame,
   QUICK_GAME,
   suggestGameNames,
 } from '@game-night/core';
@@ -16,7 +16,7 @@ import { useSummaries } from '@/hooks/store/useSummaries';
 import { outcomeFeedback } from '@/services/haptics';
 
 interface FinishForm {
-  /** The game as saving would leave it. */
+  /** The game as saving would leave it, since finishing can change who is placed. */
   preview: Game;
   name: string;
   setName(name: string): void;
@@ -34,9 +34,12 @@ export function useFinishForm(game: Game): FinishForm {
   const summaries = useSummaries();
   const givenName = game.name === QUICK_GAME.name ? '' : game.name;
   const [name, setName] = useState(givenName);
-  const [tieBreak, setTieBreak] = useState<string[]>([]);
+  const [tieBreak, setTieBreak] = useState([...game.tieBreak]);
   const preview = useMemo(
-    () => previewFinish(game, [...library.games.log(game.id).entries.values()], group?.roster, tieBreak),
+    () =>
+      previewGame(game, [...library.games.log(game.id).entries.values()], group?.roster, [
+        { kind: 'finish', tieBreak },
+      ]),
     [library, game, group, tieBreak],
   );
   const ownNames = useMemo(() => {

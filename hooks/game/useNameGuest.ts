@@ -1,15 +1,13 @@
-import { cleanName, GUEST_NAME } from '@game-night/core';
+import type { Game } from '@game-night/core';
+import { useEffect } from 'react';
 
-import { useDevice, useLibrary } from '@/hooks/store/useDevice';
+import { useDevice } from '@/hooks/store/useDevice';
 import { showToast } from '@/services/toast';
 
-/** A result goes under its player's name, so a guest who has none yet takes that of the column they claim. */
-export function useNameGuest(): (columnName: string) => void {
+/** Keeps a guest's name in step with their claim in this game, however it is made or taken back. */
+export function useNameGuest(game: Game): void {
   const device = useDevice();
-  const library = useLibrary();
-  return (columnName) => {
-    const displayName = cleanName(columnName);
-    if (!displayName || !library.isGuest || library.user.displayName !== GUEST_NAME) return;
-    device.updateProfile({ displayName }).catch((error: Error) => showToast(error.message));
-  };
+  useEffect(() => {
+    device.followClaim(game).catch((error: Error) => showToast(error.message));
+  }, [device, game]);
 }

@@ -8,7 +8,7 @@ import { useLibrary } from '@/hooks/store/useDevice';
 import { ScoreEntry } from './ScoreEntry';
 
 /** A card's `ScoreEntry`, which saves what is typed when the screen or the app is left. */
-export function useScoreEntry(game: Scorecard, play: (draft: Draft<GameEntry>) => void): ScoreEntry {
+export function useScoreEntry(game: Scorecard, play: (...drafts: Draft<GameEntry>[]) => boolean): ScoreEntry {
   const library = useLibrary();
   const [entry] = useState(() => new ScoreEntry(library, game, play));
 

@@ -5,7 +5,7 @@ import { useHardwareKeys } from '@/hooks/useHardwareKeys';
 import type { ScoreEntry } from './ScoreEntry';
 
 const KEYS = new Map<string, ScoreKey>([
-  ...(['0', '1', '2', '3', '4', '5', '6', '7', '8', '9', '+', '-'] as const).map(
+  ...(['0', '1', '2', '3', '4', '5', '6', '7', '8', '9', '+', '-', '.', ','] as const).map(
     (key) => [key, key] as const,
   ),
   ['Backspace', 'back'],

@@ -1,9 +1,9 @@
-import { type Lineup, lineupOfSeats, type Roster } from '@game-night/core';
+import { type Lineup, lineupOfSeats, type Roster, seatsIn } from '@game-night/core';
 import { useMemo } from 'react';
 
 import { useSummaries } from '../store/useSummaries';
 
-/** Who sat at a group's latest named table, or the shelf's for null, without anyone retired since. */
+/** Who sat at a group's latest named table, or the shelf's for null, without anyone who sat out or has been retired. */
 export function useLastTable(groupId: string | null, roster: Roster | undefined): Lineup {
   const summaries = useSummaries();
   return useMemo(() => {
@@ -11,7 +11,6 @@ export function useLastTable(groupId: string | null, roster: Roster | undefined)
       ({ groupId: id, category, createdBy, placings }) =>
         id === groupId && createdBy && category !== 'sideline' && placings.some(({ label }) => label),
     );
-    const { sitters, teamCount } = lineupOfSeats(last?.placings ?? [], roster);
-    return { teamCount, sitters: sitters.filter(({ player }) => !player?.retired) };
+    return lineupOfSeats(last ? seatsIn(last) : [], roster);
   }, [summaries, groupId, roster]);
 }

@@ -7,6 +7,7 @@ import { Connection } from './realtime/connection';
 import { Hub } from './realtime/hub';
 import type { Peer } from './realtime/peer';
 import { authenticate } from './store/accounts';
+import { refreshStaleSummaries } from './store/staleSummaries';
 import { Store, type StoreOptions } from './store/store';
 import { hashToken } from './store/tokens';
 import { parseInput } from './validation';
@@ -45,6 +46,7 @@ export class Service {
   static async start(options: ServiceOptions): Promise<Service> {
     const service = new Service(options);
     await options.database.listen(service.hub);
+    await refreshStaleSummaries(service.tools.store);
     return service;
   }
 

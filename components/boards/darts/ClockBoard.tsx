@@ -13,7 +13,7 @@ export function ClockBoard(props: BoardProps<DartsDetail>): ReactElement {
     <KeyRow>
       <PadKey label="Hit" tone="action" onPress={() => play({ kind: 'hit' })} />
       <PadKey label="Miss" onPress={() => play({ kind: 'dart', segment: 0, multiplier: 1 })} />
-      <PadKey label="End turn" onPress={() => play({ kind: 'next' })} />
+      <PadKey label="End turn" repeats={false} onPress={() => play({ kind: 'next' })} />
     </KeyRow>
   );
   return <DartsBoard {...props} figureLabel="Aim for" pad={pad} />;

@@ -31,6 +31,7 @@ export const DartPad = memo(function DartPad({ rows, takesTotals, play }: Props)
           key={segment}
           label={segment === BULL ? 'Bull' : String(segment)}
           caption={segment === BULL && mode !== 3 ? String(BULL * (multiplier ?? 1)) : undefined}
+          meaning={mode}
           disabled={segment === BULL && mode === 3}
           onPress={() => throwAt(segment)}
         />
@@ -38,7 +39,13 @@ export const DartPad = memo(function DartPad({ rows, takesTotals, play }: Props)
       {index === rows.length - 1 && (
         <>
           <PadKey label="Miss" onPress={() => throwAt(0)} />
-          <PadKey label="End turn" tone="action" span={2} onPress={() => play({ kind: 'next' })} />
+          <PadKey
+            label="End turn"
+            repeats={false}
+            tone="action"
+            span={2}
+            onPress={() => play({ kind: 'next' })}
+          />
         </>
       )}
     </KeyRow>

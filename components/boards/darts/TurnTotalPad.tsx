@@ -1,4 +1,4 @@
-import { turnTotalSchema } from '@game-night/core';
+import { turnTotalSchema, WHOLE_NUMBERS_ONLY } from '@game-night/core';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -15,10 +15,12 @@ const MAX_DIGITS = 3;
 
 export function TurnTotalPad({ play }: { play: Play }): ReactElement {
   const [typed, setTyped] = useState('');
-  const parsed = typed ? turnTotalSchema.safeParse(Number(typed)) : undefined;
-  const problem = parsed?.error?.issues[0]?.message;
+  const isWhole = !/[.,]/.test(typed);
+  const parsed = typed && isWhole ? turnTotalSchema.safeParse(Number(typed)) : undefined;
+  const problem = isWhole ? parsed?.error?.issues[0]?.message : WHOLE_NUMBERS_ONLY;
 
-  const type = (digit: string): void => setTyped((text) => String(Number(text + digit)).slice(0, MAX_DIGITS));
+  const type = (key: string): void =>
+    setTyped((text) => (text + key).replace(/^0(?=\d)/, '').slice(0, MAX_DIGITS));
   const erase = (): void => setTyped((text) => text.slice(0, -1));
   function enter(): void {
     if (!parsed?.success) return;
@@ -27,7 +29,7 @@ export function TurnTotalPad({ play }: { play: Play }): ReactElement {
   }
 
   useHardwareKeys((key) => {
-    if (/^\d$/.test(key)) type(key);
+    if (/^[\d.,]$/.test(key)) type(key);
     else if (key === 'Backspace') erase();
     else if (key === 'Enter' && typed) enter();
     else return false;

@@ -31,6 +31,7 @@ export const BankPad = memo(function BankPad({ phase, play }: Props): ReactEleme
         {[10, 11, 12].map(keyFor)}
         <PadKey
           label="Double"
+          repeats={false}
           tone={isSafe ? 'plain' : 'action'}
           disabled={isSafe}
           onPress={() => play({ kind: 'doubles' })}

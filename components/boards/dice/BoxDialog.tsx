@@ -36,6 +36,7 @@ export function BoxDialog({ name, box, value, offer, onPick, onTakeOffer, onClos
       <Row wrap gap={space.xs}>
         {values.map((option) => (
           <PadKey
+            repeats={false}
             key={option}
             label={String(option)}
             tone={option === value ? 'chosen' : 'plain'}

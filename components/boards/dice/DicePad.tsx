@@ -29,6 +29,7 @@ export function DicePad({ name, dice, onChange }: Props): ReactElement {
           {Array.from({ length: YAHTZEE_DICE }, (_, place) => dice[place] ?? '_').join(' ')}
         </AppText>
         <IconButton
+          repeats
           icon="backspace-outline"
           label="Remove the last die"
           disabled={dice.length === 0}

@@ -36,7 +36,7 @@ export const YahtzeeCell = memo(function YahtzeeCell(props: Props): ReactElement
       </AppText>
     );
   return onPress ? (
-    <TapKey {...cell} onPress={() => onPress(columnId, box)}>
+    <TapKey {...cell} repeats={false} onPress={() => onPress(columnId, box)}>
       {content}
     </TapKey>
   ) : (

@@ -44,6 +44,7 @@ export function PadKey({
   return (
     <Key
       aria-label={caption ? `${label}, ${caption}` : label}
+      meaning={caption}
       style={[styles.key, width, isTall && styles.tall, tones[tone], style]}
       {...rest}
       disabled={isLocked || rest.disabled}

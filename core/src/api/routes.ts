@@ -209,6 +209,13 @@ export const ROUTES = {
     params: byCode,
     reply: z.object({ board: boardSchema }),
   },
+  getOwnColumn: {
+    method: 'GET',
+    path: '/live/:code/claim',
+    summary: 'The column of a broadcast game whose result will be mine, and whether by my claim',
+    params: byCode,
+    reply: z.object({ columnId: idSchema.nullable(), claimed: z.boolean() }),
+  },
   claimByCode: {
     method: 'POST',
     path: '/live/:code/claim',

@@ -8,7 +8,8 @@ import type { Draft } from '../model/log';
 import { nameKey } from '../model/names';
 import { Refusal } from '../model/refusal';
 import type { Library } from '../store/library';
-import { ensurePlayer, shareGameType } from '../store/tableActions';
+import { ensurePlayer } from '../store/players';
+import { shareGameType } from '../store/tableActions';
 
 /** One person of a game, and who they are in the group that it is going to. */
 export interface RosterMatch {
@@ -23,10 +24,9 @@ export interface RosterMatch {
 }
 
 /** Matches by account first, then by name. Spare columns and teams without players need no match. */
-export function matchToRoster(game: Game, from: Roster | undefined, to: Roster): RosterMatch[] {
+export function matchToRoster(game: Game, to: Roster): RosterMatch[] {
   return game.columns.flatMap((column): RosterMatch[] => {
-    const { id: columnId, name, isNamed, claimedBy, partnerIds } = column;
-    const seated = from?.playersIn(column) ?? [];
+    const { id: columnId, name, isNamed, claimedBy, partnerIds, players: seated } = column;
     if (column.isSpare || (column.teamName && seated.length === 0)) return [];
     const claimer = claimedBy && partnerIds.length === 0 ? to.playerOfUser(claimedBy) : undefined;
     if (claimer || seated.length === 0) {

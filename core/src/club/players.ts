@@ -1,9 +1,12 @@
 import type { Group } from '../group/replay';
 import type { Roster } from '../group/roster';
+import type { GameSummary } from '../model/game';
 import type { Player } from '../model/group';
 import type { GroupEntryOf } from '../model/groupEntries';
 import { nameKey } from '../model/names';
 import { Refusal } from '../model/refusal';
+import { counted } from '../model/wording';
+import type { GameResult } from '../stats/results';
 import type { Library } from '../store/library';
 import { splitNames } from '../toolbox/draws';
 
@@ -54,26 +57,40 @@ export function canMerge(player: Player, other: Player): boolean {
   return player.id !== other.id && !(player.linkedUserId && other.linkedUserId);
 }
 
-/** The merged player is retired only if both were. */
+/** Why the two may not be one person, or what a merge would hand to an account. */
+export function mergeWarnings(results: readonly GameResult[], player: Player, into: Player): string[] {
+  const hasPlayed = ({ lines }: GameResult, { id }: Player): boolean =>
+    lines.some(({ people }) => people.some(({ playerId }) => playerId === id));
+  const meetings = results.filter((result) => hasPlayed(result, player) && hasPlayed(result, into)).length;
+  const member = [player, into].find(({ linkedUserId }) => linkedUserId);
+  return [
+    meetings > 0 && `They have played in ${counted(meetings, 'game')} together, so they may be two people.`,
+    member && `${member.name} has an account, which will get the results of both.`,
+  ].filter((warning) => typeof warning === 'string');
+}
+
+/** On a shelf, `into` can be a player of one of the user's groups. */
 export function mergePlayers(library: Library, player: Player, into: Player): void {
   void library.appendGroup(player.groupId, [{ kind: 'merge', playerId: player.id, into: into.id }]);
-  changePlayer(library, into, { retired: player.retired && into.retired });
 }
 
 export function undoMerge(library: Library, merged: Player): void {
   void library.appendGroup(merged.groupId, [{ kind: 'merge', playerId: merged.id, into: null }]);
 }
 
-/** Players who share a name, as when two members add someone apart. The account, or the first added, stays. */
+/**
+ * Players who share a name, as when two members add someone apart, or a shelf has someone who is in a group too.
+ * The group's player, the account, or the first added, stays.
+ */
 export function namesakesIn(roster: Roster): { player: Player; into: Player }[] {
-  const hasAccount = (player: Player): number => (player.linkedUserId ? 1 : 0);
+  const weight = ({ id, linkedUserId }: Player): number => (linkedUserId ? 2 : roster.has(id) ? 0 : 1);
   const keptByName = new Map<string, Player>();
   return [...roster.players]
-    .sort((a, b) => hasAccount(b) - hasAccount(a))
+    .sort((a, b) => weight(b) - weight(a))
     .flatMap((player) => {
       const into = keptByName.get(nameKey(player.name));
       if (!into) keptByName.set(nameKey(player.name), player);
-      return into && canMerge(player, into) ? [{ player, into }] : [];
+      return into && roster.has(player.id) && canMerge(player, into) ? [{ player, into }] : [];
     });
 }
 
@@ -90,6 +107,19 @@ export function inRosterOrder(players: readonly Player[], userId: string): Playe
 
 export function activePlayers(roster: Roster): Player[] {
   return roster.players.filter((player) => !player.retired);
+}
+
+const RECENT_GAMES = 20;
+
+/** The active players: those of the latest games first, in their seats' order. Give summaries newest first. */
+export function recentPlayers(roster: Roster, summaries: readonly GameSummary[]): Player[] {
+  const seated = summaries
+    .slice(0, RECENT_GAMES)
+    .flatMap(({ placings }) =>
+      placings.flatMap(({ playerId, partnerIds = [] }) => [playerId ?? [], partnerIds].flat()),
+    )
+    .flatMap((id) => roster.player(id) ?? []);
+  return [...new Set([...seated, ...roster.players])].filter((player) => !player.retired);
 }
 
 export type PlayerRole = 'Owner' | 'Member' | 'No account';

@@ -1,6 +1,6 @@
 import type { GameEntryOf } from '../model/gameEntries';
 import type { Logged } from '../model/log';
-import { arrivalOf } from './effectiveEntries';
+import { inArrivalOrder } from './terms';
 import type { LoggedGameEntry } from './types';
 
 export type Claim = Logged<GameEntryOf<'claim'>>;
@@ -9,7 +9,7 @@ export type Claim = Logged<GameEntryOf<'claim'>>;
 export function claimsByColumn(entries: readonly LoggedGameEntry[]): Map<string, Claim> {
   const claims = new Map<string, Claim>();
   const changes = entries.filter((entry) => entry.kind === 'claim' || entry.kind === 'unclaim');
-  for (const change of changes.sort((a, b) => arrivalOf(a) - arrivalOf(b))) {
+  for (const change of inArrivalOrder(changes)) {
     if (change.kind === 'unclaim') {
       claims.delete(change.columnId);
       continue;

@@ -1,43 +1,52 @@
+import { occupantsOf } from '../group/occupants';
 import type { Roster } from '../group/roster';
-import { withDistinctColors } from '../model/colors';
 import type { WinDirection } from '../model/fields';
 import type { GameInfo, GameStatus, Sound } from '../model/game';
 import { SETUP_STEP } from '../model/gameEntries';
 import { type GameType, QUICK_GAME } from '../model/gameType';
-import { builtInTypeNamed, rulesFor, type Rules, type Table } from '../rules';
+import { builtInTypeNamed, rulesFor, type Rules, type Stage, type Table } from '../rules';
 import type { Claim } from './claims';
 import { headlineOf, placeColumns } from './placings';
 import { Seating } from './seating';
 import type { Column, Game, LoggedGameEntry, SeatedColumn } from './types';
 
-type FoldedGame = Omit<Game, 'id' | 'info' | 'keeper' | 'lateEntries' | 'head'>;
-type Occupied = SeatedColumn & Pick<Column, 'claimedBy' | 'userIds'>;
+/** All of a game's info that bears on its replay. */
+export type FoldBasis = Pick<GameInfo, 'gameType' | 'createdBy'>;
 
-/** Adds who sits in a column now: its claim, and its players as the roster knows them today. */
-function occupy(column: SeatedColumn, claim: Claim | undefined, roster: Roster | undefined): Occupied {
-  const claimedBy = claim?.authorId ?? null;
-  const players = roster?.playersIn({ ...column, claimedBy }) ?? [];
-  const only = players.length === 1 && column.partnerIds.length === 0 ? players[0] : undefined;
-  const name =
-    column.teamName || (column.playerId && only?.name) || column.label || only?.name || claim?.label;
-  const userIds = [claimedBy, ...players.map((player) => player.linkedUserId)].filter((id) => id != null);
-  return {
+type FoldedGame = Omit<Game, 'id' | 'info' | 'keeper' | 'lateEntries' | 'head'>;
+type Occupied = SeatedColumn & Pick<Column, 'claimedBy' | 'players' | 'userIds'>;
+
+/** Adds who sits in each column now. */
+function occupy(
+  columns: readonly SeatedColumn[],
+  claims: ReadonlyMap<string, Claim>,
+  roster: Roster | undefined,
+): Occupied[] {
+  const seats = columns.map((column) => {
+    const claim = claims.get(column.id);
+    return {
+      ...column,
+      claim: claim && { userId: claim.authorId, label: claim.label ?? '', color: claim.color },
+    };
+  });
+  return occupantsOf(seats, roster).map(({ seat: { claim, ...column }, name, ...occupant }) => ({
     ...column,
+    ...occupant,
     name: name || column.name,
     isNamed: column.isNamed || claim !== undefined,
-    color: claim?.color ?? only?.color ?? column.color,
-    claimedBy,
-    userIds: [...new Set(userIds)],
-  };
+    claimedBy: claim?.userId ?? null,
+  }));
 }
 
 /** A game's state, built by applying the entries that count in order. */
 export class GameFold {
   lastSound: { entryId: string; sound: Sound } | undefined;
+  private readonly gameType: GameType | null;
   private readonly type: GameType;
   private readonly rules: Rules<unknown, unknown>;
   private readonly state: unknown;
   private readonly seating: Seating;
+  private keeper: { term: number; userId: string };
   private winDirection: WinDirection;
   private status: GameStatus = 'active';
   private givenName = '';
@@ -45,7 +54,9 @@ export class GameFold {
   private countsOpenPlay = true;
   private undoTarget: string | undefined;
 
-  constructor(private readonly gameType: GameInfo['gameType']) {
+  constructor({ gameType, createdBy }: FoldBasis) {
+    this.gameType = gameType;
+    this.keeper = { term: 0, userId: createdBy };
     this.type = gameType ?? QUICK_GAME;
     this.seating = new Seating(this.type.category);
     this.rules = rulesFor(this.type);
@@ -53,11 +64,23 @@ export class GameFold {
     this.winDirection = this.type.winDirection;
   }
 
+  get stage(): Stage | undefined {
+    return this.rules.stage?.(this.state, this.tableOf(this.seating.columns));
+  }
+
+  get columnCount(): number {
+    return this.seating.columns.length;
+  }
+
   apply(entry: LoggedGameEntry): void {
     switch (entry.kind) {
-      case 'claim':
-      case 'unclaim':
       case 'takeover':
+        if (entry.term > this.keeper.term) this.keeper = { term: entry.term, userId: entry.authorId };
+        return;
+      case 'claim':
+        // A follower's claim is not the keeper's to undo.
+        if (entry.authorId !== this.keeper.userId) return;
+        break;
       case 'undo':
         return;
       case 'finish':
@@ -67,10 +90,10 @@ export class GameFold {
         return;
       case 'reopen':
         if (this.status === 'finished') this.status = 'reopened';
-        this.tieBreak = [];
         return;
       case 'column':
         this.seating.change(entry);
+        this.rules.reseat?.(this.state, this.tableOf(this.seating.columns));
         break;
       case 'order':
         this.seating.reorder(entry.columnIds);
@@ -82,6 +105,7 @@ export class GameFold {
         this.countsOpenPlay = entry.counts;
         break;
       case 'review':
+      case 'unclaim':
         break;
       default: {
         const sound = this.rules.apply(this.state, entry, this.tableOf(this.seating.columns));
@@ -92,12 +116,11 @@ export class GameFold {
   }
 
   read(claims: ReadonlyMap<string, Claim>, roster: Roster | undefined): FoldedGame {
-    const seated = this.seating.columns.map((column) => occupy(column, claims.get(column.id), roster));
-    const people = seated.filter(({ claimedBy, playerId }) => claimedBy !== null || playerId !== null);
-    const occupied = withDistinctColors(seated, people);
+    const occupied = occupy(this.seating.columns, claims, roster);
     const table = this.tableOf(occupied);
     const outcome = this.rules.outcome(this.state, table);
-    const columns = placeColumns(occupied, outcome.standings, this.winDirection, this.tieBreak);
+    const tieBreak = table.isFinished ? this.tieBreak : [];
+    const columns = placeColumns(occupied, outcome.standings, this.winDirection, tieBreak);
     const givenName = this.givenName && (builtInTypeNamed(this.givenName)?.name ?? this.givenName);
     return {
       type: this.type,
@@ -112,6 +135,7 @@ export class GameFold {
       figure: outcome.figure,
       dealerId: outcome.dealerId,
       openPlay: outcome.openPlay ? { description: outcome.openPlay, counts: this.countsOpenPlay } : undefined,
+      tieBreak: this.tieBreak,
       detail: outcome.detail,
       undoTarget: this.undoTarget,
     };

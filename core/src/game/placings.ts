@@ -7,7 +7,7 @@ type Unplaced = Omit<Column, 'total' | 'place' | 'isSpare' | 'missedPlay' | 'not
 
 const NO_STANDING: Standing = { total: 0, hasScored: false };
 
-/** Ties share a place and the next is skipped: 1, 1, 3. */
+/** Ties share a place and the next is skipped: 1, 1, 3. A game without scores places no one. */
 export function placeColumns(
   columns: readonly Unplaced[],
   standings: readonly Standing[],
@@ -15,14 +15,17 @@ export function placeColumns(
   tieBreak: readonly string[],
 ): Column[] {
   const entrants = columns.map((column, index) => {
-    const { total, rank, hasScored, missedPlay = false, note = '' } = standings[index] ?? NO_STANDING;
+    const { total, rank, hasScored, neverPlayed = false, note = '' } = standings[index] ?? NO_STANDING;
+    const missedPlay = neverPlayed || standings[index]?.missedPlay === true;
     return {
       column: { ...column, total, note, missedPlay, isSpare: !column.isNamed && !hasScored },
+      tookPart: !neverPlayed || column.alwaysPlaced,
       rank: rank ?? (winDirection === 'high' ? -total : total),
       tieRank: tieBreak.includes(column.id) ? tieBreak.indexOf(column.id) : tieBreak.length,
     };
   });
-  const seated = entrants.filter(({ column }) => !column.isSpare);
+  const hasScores = standings.some(({ hasScored }) => hasScored);
+  const seated = entrants.filter(({ column, tookPart }) => hasScores && tookPart && !column.isSpare);
   const eligible = seated.filter(({ column }) => !column.missedPlay || column.alwaysPlaced);
   // When everyone missed something, no one was left at a disadvantage by staying.
   const placed = eligible.length > 0 ? eligible : seated;

@@ -1,10 +1,11 @@
 import type { Roster } from '../group/roster';
 import type { GameInfo, Sound } from '../model/game';
-import type { GameEntry } from '../model/gameEntries';
-import { inReplayOrder } from '../model/log';
+import type { GameEntry, GameEntryOf } from '../model/gameEntries';
+import { inReplayOrder, type Logged } from '../model/log';
 import { type Claim, claimsByColumn } from './claims';
-import { effectiveEntries, type Takeover } from './effectiveEntries';
+import { effectiveEntries } from './effectiveEntries';
 import { GameFold } from './fold';
+import { withSeen } from './terms';
 import type { Game, Keeper, LoggedGameEntry } from './types';
 
 interface Built {
@@ -21,7 +22,7 @@ const REACH_BACK = new Set<GameEntry['kind']>(['undo', 'review', 'takeover', 'cl
 /** A game's log and what follows from it. Adding the newest entry does not replay the rest. */
 export class GameReplay {
   private readonly entries = new Map<string, LoggedGameEntry>();
-  private readonly takeovers = new Map<string, Takeover>();
+  private readonly takeovers = new Map<string, Logged<GameEntryOf<'takeover'>>>();
   private readonly undone = new Set<string | undefined>();
   private head = 0;
   private built: Built | undefined;
@@ -70,6 +71,11 @@ export class GameReplay {
     return [...this.takeovers.values()].find((takeover) => takeover.term === term)?.authorId;
   }
 
+  /** An entry as it is stored if it is added now. */
+  completed<Entry extends GameEntry>(entry: Entry): Entry {
+    return withSeen(entry, this.entries.values());
+  }
+
   /** The sound of an entry, if it is the latest to have made one. */
   soundOf(entryId: string): Sound | undefined {
     const { lastSound } = this.build().fold;
@@ -85,16 +91,19 @@ export class GameReplay {
 
   private build(): Built {
     if (this.built) return this.built;
-    const ordered = [...this.entries.values()].sort(inReplayOrder);
-    const { effective, awaitingReview, hasLate } = effectiveEntries(ordered, [...this.takeovers.values()]);
-    const fold = new GameFold(this.info.gameType);
+    const log = [...this.entries.values()];
+    const { effective, awaitingReview, hasLate } = effectiveEntries(this.info, log);
+    const fold = new GameFold(this.info);
     for (const entry of effective) fold.apply(entry);
     this.built = {
       fold,
       claims: claimsByColumn(effective),
       lateEntries: awaitingReview,
       hasLate,
-      newest: ordered.at(-1),
+      newest: log.reduce(
+        (newest, entry) => (newest && inReplayOrder(newest, entry) > 0 ? newest : entry),
+        log[0],
+      ),
     };
     return this.built;
   }

@@ -27,7 +27,8 @@ export class Seating {
     const partnerIds = entry.partnerIds ?? before?.partnerIds ?? [];
     const column: SeatedColumn = {
       id,
-      name: teamName || label || unnamedColumn(this.category, position),
+      name: teamName || label || unnamedColumn(this.category, position + 1),
+      number: position + 1,
       isNamed: Boolean(teamName || label || playerId || partnerIds.length),
       label,
       teamName,
@@ -37,6 +38,7 @@ export class Seating {
       sittingOut: entry.sittingOut ?? before?.sittingOut ?? false,
       startingScore:
         entry.startingScore === undefined ? (before?.startingScore ?? null) : entry.startingScore,
+      fromRound: entry.fromRound ?? before?.fromRound ?? null,
       alwaysPlaced: entry.alwaysPlaced ?? before?.alwaysPlaced ?? false,
     };
     this.known.set(id, { column, position });

@@ -1,3 +1,4 @@
+import type { SeatFacts } from '../group/occupants';
 import type { GameSummary, Placing } from '../model/game';
 import { builtInTypeNamed } from '../rules';
 import type { Column, Game } from './types';
@@ -6,6 +7,10 @@ function placingOf(column: Column): Placing {
   return {
     columnId: column.id,
     label: column.isNamed ? column.name : '',
+    ...(!column.label && !column.teamName && { number: column.number }),
+    ...(column.teamName && { teamName: column.teamName }),
+    color: column.color,
+    ...(column.sittingOut && { sittingOut: true }),
     ...(column.playerId !== null && { playerId: column.playerId }),
     ...(column.partnerIds.length > 0 && { partnerIds: [...column.partnerIds] }),
     ...(column.claimedBy !== null && { claimedBy: column.claimedBy }),
@@ -35,12 +40,29 @@ export function summarize(game: Game): GameSummary {
   };
 }
 
+/** Who sat at a summarized table, as `occupantsOf` takes it. */
+export function seatsIn({ placings }: GameSummary): (Placing & SeatFacts)[] {
+  return placings.map((placing) => {
+    const { label, number, color, claimedBy } = placing;
+    const claim = claimedBy === undefined ? undefined : { userId: claimedBy, label, color };
+    // The label of a seat that has no name of its own is its claimer's.
+    return { ...placing, label: number === undefined ? label : '', claim };
+  });
+}
+
+/** Written before summaries told team names, colours and who sat out. */
+export function isOutdated({ placings }: GameSummary): boolean {
+  return placings.some(({ color }) => color === undefined);
+}
+
 /** The result as someone who claimed a column by live code keeps it, under an id of its own. */
 export function publicSummary(summary: GameSummary, publicId: string, claimerId: string): GameSummary {
   const { name, category, status, winDirection, playedAt, headline } = summary;
-  const placings = summary.placings.map(({ columnId, label, claimedBy, total, place }) => ({
+  const placings = summary.placings.map(({ columnId, label, number, color, claimedBy, total, place }) => ({
     columnId,
     label,
+    number,
+    color,
     ...(claimedBy === claimerId && { claimedBy }),
     total,
     place,

@@ -1,4 +1,5 @@
 export * from './gameTypes';
+export * from './occupants';
 export * from './replay';
 export * from './roster';
 export * from './seats';

@@ -7,7 +7,7 @@ import { inReplayOrder, type Logged } from '../model/log';
 import { gameKey } from '../model/names';
 import { Refusal } from '../model/refusal';
 import { mergePlaylistEdit } from './playlistMerge';
-import { Roster } from './roster';
+import { Roster, type RosterContext } from './roster';
 
 export type LoggedGroupEntry = Logged<GroupEntry>;
 export type RulesVersion = Logged<GroupEntryOf<'houseRules'>>;
@@ -17,8 +17,8 @@ export interface Night extends PlaylistContent {
   startedBy: string;
   startedAt: number;
   seats: Seat[];
-  /** By position: a game's id, or null where it was skipped. */
-  games: Map<number, string | null>;
+  /** Every start and skip, oldest first. */
+  turns: GroupEntryOf<'nightGame'>[];
   isEnded: boolean;
 }
 
@@ -36,7 +36,11 @@ export interface Group extends GroupInfo {
 
 export const WHOLE_GROUP = '';
 
-export function replayGroup(info: GroupInfo, entries: Iterable<LoggedGroupEntry>): Group {
+export function replayGroup(
+  info: GroupInfo,
+  entries: Iterable<LoggedGroupEntry>,
+  context?: RosterContext,
+): Group {
   const ordered = [...entries].sort(inReplayOrder);
   const houseRules = new Map<string, RulesVersion[]>();
   const gameDefaults = new Map<string, GroupEntryOf<'gameDefaults'>>();
@@ -79,13 +83,13 @@ export function replayGroup(info: GroupInfo, entries: Iterable<LoggedGroupEntry>
           seats,
           startedBy,
           startedAt,
-          games: new Map(),
+          turns: [],
           isEnded: false,
         });
         break;
       }
       case 'nightGame':
-        nights.get(entry.nightId)?.games.set(entry.position, entry.gameId);
+        nights.get(entry.nightId)?.turns.push(entry);
         break;
       case 'nightEnd': {
         const night = nights.get(entry.nightId);
@@ -96,7 +100,7 @@ export function replayGroup(info: GroupInfo, entries: Iterable<LoggedGroupEntry>
 
   return {
     ...info,
-    roster: new Roster(info, ordered),
+    roster: new Roster(info, ordered, context),
     houseRules,
     gameDefaults,
     playlists: [...playlists.values()],
@@ -127,7 +131,7 @@ export function checkGroupLimits(group: Group, entries: readonly GroupEntry[]): 
   const newPlayers = new Set<string>();
   const playlists = new Set(group.playlists.map((playlist) => playlist.id));
   for (const entry of entries) {
-    if (entry.kind === 'player' && !group.roster.player(entry.playerId)) {
+    if (entry.kind === 'player' && !group.roster.has(entry.playerId)) {
       if (group.roster.size + newPlayers.add(entry.playerId).size > LIMITS.players) {
         throw new Refusal('over_limit', `A group has at most ${LIMITS.players} players.`, entry.id);
       }

@@ -2,35 +2,41 @@ import type { Game } from '../game/types';
 import type { Seat } from '../model/gameEntries';
 import type { Player } from '../model/group';
 import { LIMITS } from '../model/limits';
-import { cleanName } from '../model/names';
-import type { Roster } from './roster';
+import { teamNameOf } from './occupants';
 
 /** A seat for one player, or for partners who share a column. */
 export function seatOf(players: readonly Player[]): Seat {
   const [first, ...partners] = players;
-  const names = players.map((player) => player.name).join(' & ');
   return {
-    label: [...names].slice(0, LIMITS.nameLength).join(''),
+    label: [...teamNameOf(players)].slice(0, LIMITS.nameLength).join(''),
     color: first?.color,
     playerId: first?.id ?? null,
     partnerIds: partners.map((player) => player.id),
   };
 }
 
-/** A seat for a typed name: the roster's player of that name, or just the name until Finish adds them. */
-export function seatNamed(roster: Roster | undefined, typed: string): Seat {
-  const player = roster?.named(typed);
-  return player ? seatOf([player]) : { label: cleanName(typed), playerId: null, partnerIds: [] };
+/** Whether the people of a column go on to the next game: not if they sat out, or have been retired. */
+export function playsOn({
+  sittingOut,
+  players,
+}: {
+  sittingOut?: boolean;
+  players: readonly Player[];
+}): boolean {
+  return !sittingOut && !(players.length > 0 && players.every(({ retired }) => retired));
 }
 
-/** The same table again, without its spare columns. */
+/** The same table again, without its spare columns and those who have left it. */
 export function seatsOf(game: Game): Seat[] {
-  const seated = game.columns.filter((column) => !column.isSpare);
-  return (seated.length > 0 ? seated : game.columns).map((column) => ({
-    label: column.isNamed && !column.teamName ? column.name : column.label,
-    color: column.color,
-    playerId: column.playerId,
-    partnerIds: [...column.partnerIds],
-    teamName: column.teamName || undefined,
-  }));
+  const seated = game.columns.filter((column) => !column.isSpare && playsOn(column));
+  return (seated.length > 0 ? seated : game.columns).map((column) => {
+    const { name, isNamed, label, color, playerId, partnerIds, players, teamName } = column;
+    const typed = {
+      label: isNamed && !teamName ? name : label,
+      color,
+      playerId,
+      partnerIds: [...partnerIds],
+    };
+    return { ...(players.length > 0 ? seatOf(players) : typed), teamName: teamName || undefined };
+  });
 }

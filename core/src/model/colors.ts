@@ -8,18 +8,22 @@ export const PLAYER_COLORS = [
   { name: 'Lemon', hex: '#F5E663' },
   { name: 'Coral', hex: '#FF9F8A' },
   { name: 'Teal', hex: '#5EE6D8' },
+  { name: 'Lime', hex: '#B5E853' },
+  { name: 'Orchid', hex: '#EE8FFF' },
+  { name: 'Cornflower', hex: '#8FA8FF' },
+  { name: 'Sand', hex: '#DCCDB5' },
 ] as const;
 
 export function colorAt(position: number): string {
   return (PLAYER_COLORS[position % PLAYER_COLORS.length] ?? PLAYER_COLORS[0]).hex;
 }
 
-function colorsLeftBy(holders: readonly { color: string }[]): string[] {
+function colorsLeftBy(holders: readonly { color?: string }[]): string[] {
   return PLAYER_COLORS.map(({ hex }) => hex).filter((hex) => holders.every(({ color }) => color !== hex));
 }
 
 /** The preferred colour unless someone has it, then the first that no one has. */
-export function freeColor(preferred: string | undefined, others: readonly { color: string }[]): string {
+export function freeColor(preferred: string | undefined, others: readonly { color?: string }[]): string {
   if (preferred !== undefined && others.every(({ color }) => color !== preferred)) return preferred;
   return colorsLeftBy(others)[0] ?? colorAt(others.length);
 }

@@ -46,6 +46,11 @@ export const columnIdsSchema = z
   .array(idSchema)
   .max(LIMITS.columns, `A game has at most ${LIMITS.columns} columns.`);
 
+/** The newest stamp that an entry's author had of each earlier term. What is newer waits for their review. */
+export const seenSchema = z
+  .array(z.object({ term: countSchema, updatedAt: countSchema }))
+  .max(LIMITS.batchEntries);
+
 /** The fields that every entry of every log carries. */
 export const entryFields = {
   id: idSchema,

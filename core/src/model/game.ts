@@ -24,6 +24,13 @@ const placingSchema = z.object({
   columnId: idSchema,
   /** Empty for a column that was never named. */
   label: z.string(),
+  /** Given for a column whose seat has no name: the 3 of "Player 3". */
+  number: z.int().optional(),
+  /** Given where someone typed one. It is then the label too. */
+  teamName: z.string().optional(),
+  /** Absent from a summary in format 1. */
+  color: colorSchema.optional(),
+  sittingOut: z.boolean().optional(),
   playerId: idSchema.optional(),
   partnerIds: z.array(idSchema).optional(),
   claimedBy: idSchema.optional(),

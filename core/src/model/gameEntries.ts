@@ -6,7 +6,9 @@ import {
   entryOf,
   idSchema,
   labelSchema,
+  roundSchema,
   scoreSchema,
+  seenSchema,
   winDirectionSchema,
 } from './fields';
 import { LIMITS } from './limits';
@@ -33,6 +35,8 @@ export const gameEntrySchema = z.discriminatedUnion('kind', [
     removed: z.boolean().optional(),
     /** Stands in for the rounds played before the column joined. */
     startingScore: scoreSchema.nullish(),
+    /** The round in which it joined. Without one, a starting score covers all before its first score. */
+    fromRound: roundSchema.optional(),
     /** Places the column although it missed rounds. */
     alwaysPlaced: z.boolean().optional(),
   }),
@@ -40,8 +44,12 @@ export const gameEntrySchema = z.discriminatedUnion('kind', [
   entryOf('direction', { winDirection: winDirectionSchema }),
   /** The target is an entry's id or a step. */
   entryOf('undo', { target: idSchema }),
-  /** Columns in `tieBreak` win their ties, the earlier first. */
-  entryOf('finish', { name: labelSchema.optional(), tieBreak: columnIdsSchema.optional() }),
+  entryOf('finish', {
+    name: labelSchema.optional(),
+    /** Columns that win their ties, the earlier first. */
+    tieBreak: columnIdsSchema.optional(),
+    seen: seenSchema.optional(),
+  }),
   entryOf('reopen', {}),
   /** Whether a finish counts the set or round in play as it stands. It does until this says otherwise. */
   entryOf('openPlay', { counts: z.boolean() }),
@@ -55,7 +63,12 @@ export const gameEntrySchema = z.discriminatedUnion('kind', [
   /** Starts its `term`, kept by its author on its device. */
   entryOf('takeover', { term: z.int().min(1).max(LIMITS.stamp), label: labelSchema.optional() }),
   /** The keeper's answer to entries that arrived from an earlier term. */
-  entryOf('review', { accept: reviewedIdsSchema, dismiss: reviewedIdsSchema }),
+  entryOf('review', {
+    accept: reviewedIdsSchema,
+    dismiss: reviewedIdsSchema,
+    /** What is accepted takes effect where it was played, and not here. */
+    inPlace: z.boolean().optional(),
+  }),
   ...moveSchema.options,
 ]);
 export type GameEntry = z.infer<typeof gameEntrySchema>;

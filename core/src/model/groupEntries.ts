@@ -57,11 +57,13 @@ export const groupEntrySchema = z.discriminatedUnion('kind', [
     ...playlistContentSchema.shape,
     seats: z.array(seatSchema).max(LIMITS.columns),
   }),
-  /** The game played at a position of the night; null skips it. */
+  /** A game started at a position of the night; null skips whatever is unfinished there. */
   entryOf('nightGame', {
     nightId: idSchema,
     position: wholeNumberSchema('A position', 0, LIMITS.playlistGames - 1),
     gameId: idSchema.nullable(),
+    /** Play Again: its author knew that the position had a result. */
+    again: z.boolean().optional(),
   }),
   entryOf('nightEnd', { nightId: idSchema }),
 ]);

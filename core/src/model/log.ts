@@ -29,7 +29,7 @@ export function inReplayOrder(a: Stamped, b: Stamped): number {
 
 /** Outranks all that the device has seen, so a wrong clock cannot beat a later correction. */
 export function nextStamp(now: number, newestStamp: number): number {
-  return Math.max(Math.min(now, LIMITS.stamp), newestStamp + 1);
+  return Math.max(Math.min(Math.floor(now), LIMITS.stamp), newestStamp + 1);
 }
 
 export function isStampAllowed(stamp: number, newestStamp: number): boolean {

@@ -1,3 +1,4 @@
+import type { Game } from '../game/types';
 import type { Group } from '../group/replay';
 import type { Playlist } from '../model/group';
 import { Refusal } from '../model/refusal';
@@ -33,13 +34,27 @@ export interface NightPlace {
   position: number;
 }
 
-/** Says which game was played at a place in the night, or with null skips it. */
+/** Says which game was started at a place in the night, or with null skips it. */
 export function fillNightSlot(
   library: Library,
   { groupId, nightId, position }: NightPlace,
   gameId: string | null,
 ): void {
   void library.appendGroup(groupId, [{ kind: 'nightGame', nightId, position, gameId }]);
+}
+
+/** How long after a night's last game Play Again still belongs to it. */
+const SAME_NIGHT_MS = 12 * 3_600_000;
+
+/** Counts a Play Again for the night that the game before it belongs to, while that night lasts. */
+export function playAgainInNight(library: Library, before: Game, gameId: string): void {
+  const group = library.groups.get().get(before.info.groupId ?? '')?.group;
+  const turn = group?.nights
+    .flatMap(({ turns, isEnded }) => (isEnded ? [] : turns))
+    .find((started) => started.gameId === before.id);
+  if (!group || !turn || library.platform.clock.now() - before.info.playedAt > SAME_NIGHT_MS) return;
+  const { nightId, position } = turn;
+  void library.appendGroup(group.id, [{ kind: 'nightGame', nightId, position, gameId, again: true }]);
 }
 
 export function endNight(library: Library, groupId: string, nightId: string): void {

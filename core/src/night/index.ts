@@ -2,3 +2,4 @@ export * from './actions';
 export * from './playlists';
 export * from './progress';
 export * from './ranking';
+export * from './table';

@@ -2,8 +2,6 @@ import type { Group, Night } from '../group/replay';
 import type { GameSummary } from '../model/game';
 import type { GameType } from '../model/gameType';
 import { counted } from '../model/wording';
-import { playerRange } from '../rules';
-import { type Lineup, lineupOfSeats, lineupProblem, withTeamCount } from '../setup/lineup';
 import { finishedResults, type GameResult } from '../stats/results';
 import { DELETED_GAME, gamesOfPlaylist } from './playlists';
 
@@ -15,7 +13,10 @@ export interface NightSlot {
   type: GameType | undefined;
   /** `missing` was started, but its game has left the group or has yet to reach this device. */
   state: 'upcoming' | 'playing' | 'finished' | 'skipped' | 'missing';
+  /** The game in play, or else the latest with a result. */
   summary: GameSummary | undefined;
+  /** All that count for the night: more than one after Play Again, or where two tables played it. */
+  results: GameResult[];
 }
 
 export interface NightProgress {
@@ -26,10 +27,25 @@ export interface NightProgress {
   results: GameResult[];
 }
 
-function stateOf(gameId: string | null | undefined, summary: GameSummary | undefined): NightSlot['state'] {
-  if (summary) return summary.status === 'finished' ? 'finished' : 'playing';
-  if (gameId === null) return 'skipped';
-  return gameId === undefined ? 'upcoming' : 'missing';
+type Standing = Pick<NightSlot, 'state' | 'summary'> & { finished: GameSummary[] };
+
+/** What was finished at a position counts, whatever was started or skipped there by someone who did not know. */
+function standingOf(turns: Night['turns'], byId: ReadonlyMap<string, GameSummary>): Standing {
+  const summaryOf = ({ gameId }: Night['turns'][number]): GameSummary | [] => byId.get(gameId ?? '') ?? [];
+  const ended = turns.flatMap(summaryOf).filter(({ status }) => status === 'finished');
+  const finished = [...new Set(ended)].filter(({ placings }) => placings.some(({ place }) => place !== null));
+  const sinceSkip = turns.slice(turns.map(({ gameId }) => gameId).lastIndexOf(null) + 1);
+  const playing = sinceSkip
+    .filter(
+      (turn) => finished.length === 0 || turn.again || byId.get(turn.gameId ?? '')?.status === 'reopened',
+    )
+    .flatMap(summaryOf)
+    .filter(({ status }) => status !== 'finished')
+    .at(-1);
+  if (playing) return { state: 'playing', summary: playing, finished };
+  if (ended.length > 0) return { state: 'finished', summary: finished.at(-1) ?? ended.at(-1), finished };
+  const state = turns.length === 0 ? 'upcoming' : sinceSkip.length === 0 ? 'skipped' : 'missing';
+  return { state, summary: undefined, finished };
 }
 
 /** Where each of a group's nights has got to, newest first. Give it the group's own summaries. */
@@ -37,21 +53,16 @@ export function progressOfNights(group: Group, summaries: readonly GameSummary[]
   const byId = new Map(summaries.map((summary) => [summary.id, summary]));
   return [...group.nights].reverse().map((night) => {
     const slots = gamesOfPlaylist(group, night).map((type, position): NightSlot => {
-      const gameId = night.games.get(position);
-      const summary = gameId ? byId.get(gameId) : undefined;
+      const turns = night.turns.filter((turn) => turn.position === position);
+      const { state, summary, finished } = standingOf(turns, byId);
       const name = summary?.name ?? type?.name ?? DELETED_GAME;
-      return { position, name, type, summary, state: stateOf(gameId, summary) };
+      return { position, name, type, summary, state, results: finishedResults(finished, () => group.roster) };
     });
     const current =
       slots.filter(({ state }) => state === 'playing').at(-1) ??
       slots.find(({ state, type }) => state === 'upcoming' && type);
-    const played = slots.flatMap(({ summary }) => summary ?? []);
-    return {
-      night,
-      slots,
-      current: night.isEnded ? undefined : current,
-      results: finishedResults(played, () => group.roster),
-    };
+    const results = slots.flatMap((slot) => slot.results);
+    return { night, slots, current: night.isEnded ? undefined : current, results };
   });
 }
 
@@ -60,18 +71,4 @@ export function describeProgress({ slots, current, results }: NightProgress): st
   if (!current) return `${counted(results.length, 'game')} played`;
   const doing = current.state === 'playing' ? 'in play' : 'next';
   return `Game ${current.position + 1} of ${slots.length} · ${current.name} is ${doing}`;
-}
-
-/** The table as the night's latest game left it, so that someone who came or went stays that way. */
-export function tableFor(group: Group, { night, slots }: NightProgress, type: GameType): Lineup {
-  const opening = lineupOfSeats(night.seats, group.roster);
-  const [latest] = slots
-    .filter(({ summary }) => summary?.placings.some(({ label }) => label))
-    .sort((a, b) => (b.summary?.playedAt ?? 0) - (a.summary?.playedAt ?? 0) || b.position - a.position);
-  if (!latest?.summary) return opening;
-  const table = lineupOfSeats(latest.summary.placings, group.roster);
-  // Teams that were made only because a game has two sides break up after it.
-  const wereForced = opening.teamCount === 0 && latest.type && playerRange(latest.type).max === 2;
-  const singles = withTeamCount(table, 0);
-  return wereForced && !lineupProblem(singles, type.name, playerRange(type)) ? singles : table;
 }

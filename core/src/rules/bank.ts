@@ -151,5 +151,6 @@ export const bankRules: Rules<BankState, BankDetail> = {
     return move.kind === 'roll' || move.kind === 'doubles' ? roll(state, table, move) : undefined;
   },
 
+  stage: ({ past }) => ({ name: `Round ${past.length + 1}` }),
   outcome,
 };

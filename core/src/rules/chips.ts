@@ -70,6 +70,8 @@ export const chipsRules: Rules<ChipsState, ChipsDetail> = {
     if (rolled.throws.length >= diceCount) state.turns.end(rolled, table);
   },
 
+  stage: (state, table) => ({ name: `${nameAt(table, turnOf(state, table)?.columnId) ?? 'No one'}’s roll` }),
+
   outcome(state, table) {
     const winnerId = winnerOf(state, table);
     const turn = table.isFinished ? undefined : turnOf(state, table);

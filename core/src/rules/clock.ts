@@ -1,6 +1,6 @@
 import { type Dart, dartOf, type DartsDetail, dartsOutcome, throwDart } from './darts';
 import { addPoints, nameAt, type Points, pointsOf } from './table';
-import { Turns } from './turns';
+import { Turns, turnStage } from './turns';
 import type { Rules, Table } from './types';
 
 interface ClockState {
@@ -31,6 +31,8 @@ export const clockRules: Rules<ClockState, DartsDetail> = {
       turns.end(turn, table);
     }
   },
+
+  stage: turnStage,
 
   outcome({ turns, reached }, table) {
     const over = isOver(reached, table);

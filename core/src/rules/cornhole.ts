@@ -33,6 +33,8 @@ export const cornholeRules: Rules<CornholeState, SidesDetail> = {
     }
   },
 
+  stage: ({ line }) => ({ name: `Round ${line.period}` }),
+
   outcome(state, table) {
     const { line } = state;
     const lead = leadOf(line.current, table);

@@ -1,7 +1,7 @@
 import { type Dart, dartOf, DARTS_A_TURN, type DartsDetail, dartsOutcome } from './darts';
 import { numberOption, switchOption } from './options';
 import { addPoints, latestRows, nameAt, pointsOf, rowOf } from './table';
-import { type Turn, Turns } from './turns';
+import { type Turn, Turns, turnStage } from './turns';
 import type { Rules, Table } from './types';
 
 type TurnResult = number | 'Bust';
@@ -64,6 +64,8 @@ export const countdownRules: Rules<CountdownState, DartsDetail> = {
       endTurn(state, table, turn, sumOf(turn.throws));
     }
   },
+
+  stage: turnStage,
 
   outcome(state, table) {
     const { turns, results } = state;

@@ -1,6 +1,6 @@
 import { BULL, type Dart, dartOf, type DartsDetail, dartsOutcome, throwDart } from './darts';
 import { addPoints, playingAt, pointsOf, rowOf } from './table';
-import { Turns } from './turns';
+import { Turns, turnStage } from './turns';
 import type { Rules, Table } from './types';
 
 export const CRICKET_NUMBERS: readonly number[] = [20, 19, 18, 17, 16, 15, BULL];
@@ -58,6 +58,8 @@ export const cricketRules: Rules<CricketState, CricketDetail> = {
       state.turns.end(turn, table);
     }
   },
+
+  stage: turnStage,
 
   outcome(state, table) {
     const { turns, marks, points } = state;

@@ -26,7 +26,7 @@ export function dartOf(move: Move): Dart | undefined {
   return { segment: move.segment, multiplier: move.multiplier };
 }
 
-function dartName({ segment, multiplier }: Dart): string {
+export function dartName({ segment, multiplier }: Dart): string {
   if (segment === 0) return 'Miss';
   if (segment === BULL) return multiplier === 2 ? 'Bull' : '25';
   return `${['', 'D', 'T'][multiplier - 1] ?? ''}${segment}`;

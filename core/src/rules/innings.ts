@@ -27,6 +27,10 @@ function isWalkOff(state: InningsState, table: Table): boolean {
   return state.half === 'bottom' && isLastOrLater(state, table) && homeLead(state, table) > 0;
 }
 
+function halfName({ half, line }: InningsState): string {
+  return `${half === 'top' ? 'Top' : 'Bottom'} ${ordinal(line.period)}`;
+}
+
 function endHalf(state: InningsState, table: Table): void {
   const lead = homeLead(state, table);
   state.ended = isLastOrLater(state, table) && (state.half === 'top' ? lead > 0 : lead !== 0);
@@ -50,6 +54,11 @@ export const inningsRules: Rules<InningsState, SidesDetail> = {
     }
   },
 
+  stage: (state) => ({
+    period: state.line.period * 2 - (state.half === 'top' ? 1 : 0),
+    name: halfName(state),
+  }),
+
   outcome(state, table) {
     const { line, half, ended } = state;
     const over = ended || isWalkOff(state, table);
@@ -61,7 +70,7 @@ export const inningsRules: Rules<InningsState, SidesDetail> = {
       if (!hasNotBatted) return runs;
       return ended ? 'X' : '';
     };
-    const inPlay = over ? 'Walk-off' : `${half === 'top' ? 'Top' : 'Bottom'} ${ordinal(line.period)}`;
+    const inPlay = over ? 'Walk-off' : halfName(state);
     return sidesOutcome(table, {
       stage: ended ? 'Final' : inPlay,
       totals: state.runs,

@@ -1,7 +1,7 @@
 import type { MoveOf } from './moves';
 import { isPoint, leadOf, type SidesDetail, sidesOutcome, type SideTap, tapFor } from './sides';
 import { addPoints, isSeated, playingAt, pointsOf } from './table';
-import { Turns } from './turns';
+import { Turns, turnStage } from './turns';
 import type { Rules, Table } from './types';
 
 interface KanJamState {
@@ -83,6 +83,8 @@ export const kanJamRules: Rules<KanJamState, SidesDetail> = {
       if (turn) endTurn(state, table, turn.columnId);
     }
   },
+
+  stage: turnStage,
 
   outcome(state, table) {
     const { points, winnerId } = state;

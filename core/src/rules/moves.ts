@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { entryOf, idSchema, roundSchema, scoreSchema, wholeNumberSchema } from '../model/fields';
+import { entryOf, idSchema, roundSchema, scoreSchema, seenSchema, wholeNumberSchema } from '../model/fields';
 
 export const yahtzeeBoxSchema = z.enum([
   'ones',
@@ -33,14 +33,24 @@ export const turnTotalSchema = wholeNumberSchema('A turn', 0, 180).refine(
 
 /** The entries that rules files fold. Each ignores the kinds that are not its own. */
 export const moveSchema = z.discriminatedUnion('kind', [
-  entryOf('score', { columnId: idSchema, round: roundSchema, value: scoreSchema.nullable() }),
+  /** `replaces` is what its author saw in the cell, which tells a correction from a clash after a take-over. */
+  entryOf('score', {
+    columnId: idSchema,
+    round: roundSchema,
+    value: scoreSchema.nullable(),
+    replaces: scoreSchema.nullish(),
+  }),
+  /** A blank round, under an id that no round has had. The others keep theirs. */
+  entryOf('insertRound', { round: roundSchema, before: roundSchema }),
+  entryOf('deleteRound', { round: roundSchema, seen: seenSchema.optional() }),
   /** Sets who deals the given round; null hides the chip. */
   entryOf('dealer', { columnId: idSchema.nullable(), round: roundSchema }),
   /** Vouches for the doubtful score now in a cell. */
   entryOf('confirm', { columnId: idSchema, round: roundSchema }),
   entryOf('flagging', { on: z.boolean() }),
   entryOf('point', { columnId: idSchema, value: scoreSchema }),
-  entryOf('next', {}),
+  /** Ends the turn or period. On a scorecard it ends the round that it names, blanks and all. */
+  entryOf('next', { round: roundSchema.optional() }),
   entryOf('dart', {
     segment: wholeNumberSchema('A segment', 0, 25).refine(
       (segment) => segment <= 20 || segment === 25,
@@ -69,3 +79,9 @@ export const moveSchema = z.discriminatedUnion('kind', [
 ]);
 export type Move = z.infer<typeof moveSchema>;
 export type MoveOf<Kind extends Move['kind']> = Extract<Move, { kind: Kind }>;
+
+const MOVE_KINDS = new Set<string>(moveSchema.options.map((move) => move.shape.kind.value));
+
+export function isMove({ kind }: { kind: string }): boolean {
+  return MOVE_KINDS.has(kind);
+}

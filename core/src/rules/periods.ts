@@ -47,13 +47,18 @@ export const periodsRules: Rules<PeriodsState, SidesDetail> = {
     }
   },
 
+  stage: ({ line: { period } }, { type }) => ({ period, name: periodName(type, period) }),
+
   outcome({ line, totals, over }, table) {
-    const { type } = table;
+    const { type, columns, isFinished } = table;
+    // Where a draw stands, a whole match between two teams can pass without a tap.
+    const isGoallessDraw =
+      isFinished && !switchOption(type, 'overtime') && columns.every(({ isNamed }) => isNamed);
     return sidesOutcome(table, {
       stage: over ? 'Final' : periodName(type, line.period),
       totals,
       over,
-      hasBegun: line.hasBegun,
+      hasBegun: line.hasBegun || isGoallessDraw,
       rows: line.rows(table, over, (period) => periodName(type, period)),
       taps: over ? [] : TAPS.slice(0, numberOption(type, 'maxPoints', 1)),
       nextLabel: over ? undefined : `End ${periodWord(type, line.period)}`,

@@ -1,32 +1,22 @@
 import type { BoardRow } from '../model/game';
 import type { GameType } from '../model/gameType';
 import { LIMITS } from '../model/limits';
-import type { Move } from './moves';
+import { Card } from './card';
+import { roundLabel } from './roundLabels';
+import type { Round } from './rounds';
 import type { Outcome, Rules, Standing, Table, TableColumn } from './types';
 
-export interface Cell {
-  value: number;
-  confirmed: boolean;
-}
-
-/** Replaced whole on each change, so a screen can skip the rows that it has already drawn. */
-export interface Round {
-  cells: ReadonlyMap<string, Cell>;
-  /** The columns in play when the round got its first score. */
-  present: ReadonlySet<string>;
-}
-
-interface ScorecardState {
-  rounds: (Round | undefined)[];
-  dealer: { columnId: string | null; round: number } | undefined;
-  flagging: boolean;
-}
-
 export interface ScorecardDetail {
-  /** Up to the last round with a score; round 1 is at index 0. */
-  rounds: readonly (Round | undefined)[];
+  /** Those that have ended, and the one in play once it has a score. Round 1 is at index 0. */
+  rounds: readonly Round[];
+  /** The id of each of those, of the round in play and of the one to follow it. */
+  roundIds: readonly number[];
+  /** The id for a round to insert. */
+  spareRoundId: number;
   /** The round being filled in, or about to be. */
   currentRound: number;
+  /** For each column, the first round that was its to score. */
+  firstRounds: ReadonlyMap<string, number>;
   roundLimit: number | null;
   flagging: boolean;
 }
@@ -34,74 +24,54 @@ export interface ScorecardDetail {
 /** The live page lists this many rounds, and sums the earlier ones, so that a board stays small. */
 const LISTED_ROUNDS = 30;
 
-function shortLabel(type: GameType, round: number): string | undefined {
-  return type.wildsByRound?.[(round - 1) % type.wildsByRound.length];
+/** Naming a spare column is how someone joins, so it owes nothing from before unless it scored then. */
+function firstRoundOf(column: TableColumn, card: Card, rounds: readonly Round[]): number {
+  const { id, fromRound, startingScore, isNamed } = column;
+  if (fromRound !== null) return card.rounds.numberOf(fromRound);
+  if (startingScore === null && !isNamed) return 1;
+  const namedIn = startingScore === null ? card.namedIn.get(id) : undefined;
+  const cameIn = card.rounds.numberOf(namedIn ?? card.rounds.inPlay.id);
+  const firstScored = rounds.findIndex(({ cells }) => cells.has(id)) + 1;
+  return Math.min(cameIn, firstScored || cameIn);
 }
 
-/** "5 · 7s" */
-export function roundLabel(type: GameType, round: number): string {
-  const label = shortLabel(type, round);
-  return label ? `${round} · ${label}` : String(round);
+/** Someone who joined in the middle of a round was not there for its first score, but has a cell in it. */
+export function wasAtTable({ id, fromRound }: TableColumn, round: Round): boolean {
+  return round.present.has(id) || round.id === fromRound;
 }
 
-export function hasHoles(type: GameType | undefined): boolean {
-  return type?.roundCaption === 'hole {}';
-}
-
-/** "round 5 · 7s wild", or "hole 5". */
-export function roundTitle(type: GameType, round: number): string {
-  const label = shortLabel(type, round);
-  const caption = type.roundCaption?.replace('{}', () => label ?? String(round)) ?? label;
-  return [!hasHoles(type) && `round ${round}`, caption].filter(Boolean).join(' · ');
-}
-
-function setCell(state: ScorecardState, move: Extract<Move, { kind: 'score' }>, table: Table): void {
-  const round = state.rounds[move.round - 1];
-  const cells = new Map(round?.cells);
-  if (move.value === null) cells.delete(move.columnId);
-  else cells.set(move.columnId, { value: move.value, confirmed: false });
-  const present =
-    round?.present ?? new Set(table.columns.filter((column) => !column.sittingOut).map(({ id }) => id));
-  state.rounds[move.round - 1] = cells.size > 0 ? { cells, present } : undefined;
-}
-
-function confirmCell(state: ScorecardState, { columnId, round }: Extract<Move, { kind: 'confirm' }>): void {
-  const row = state.rounds[round - 1];
-  const cell = row?.cells.get(columnId);
-  if (!row || !cell) return;
-  state.rounds[round - 1] = { ...row, cells: new Map(row.cells).set(columnId, { ...cell, confirmed: true }) };
-}
-
-/** Leaves out rounds that only removed columns scored. */
-function playedRounds(state: ScorecardState, table: Table): (Round | undefined)[] {
-  const rounds = Array.from(state.rounds, (round) =>
-    round && table.columns.some(({ id }) => round.cells.has(id)) ? round : undefined,
-  );
-  while (rounds.length > 0 && !rounds.at(-1)) rounds.pop();
-  return rounds;
-}
-
-function standingOf(column: TableColumn, rounds: readonly (Round | undefined)[], table: Table): Standing {
-  const standing = { total: column.startingScore ?? 0, hasScored: false, missedPlay: false };
-  rounds.forEach((round, index) => {
-    const cell = round?.cells.get(column.id);
+/** `scored` has a gap for each round in which no one at the table has a score. */
+function standingOf(
+  column: TableColumn,
+  firstRound: number,
+  scored: readonly (Round | undefined)[],
+  table: Table,
+): Standing {
+  const { id, startingScore, sittingOut, fromRound } = column;
+  const standing = { total: startingScore ?? 0, hasScored: false, missedPlay: false };
+  let satThroughRound = false;
+  scored.forEach((round, index) => {
+    if (!round) return;
+    const cell = round.cells.get(id);
+    const [isLast, hasCome] = [index === scored.length - 1, index + 1 >= firstRound];
     if (cell) {
       standing.total += cell.value;
       standing.hasScored = true;
-    } else if (round && (standing.hasScored || column.startingScore === null)) {
+    } else if (startingScore === null || (fromRound === null ? standing.hasScored : hasCome)) {
       const mostScored = round.cells.size * 2 >= round.present.size;
-      const isSettled = index < rounds.length - 1 || column.sittingOut || (table.isFinished && mostScored);
+      const isSettled = !isLast || sittingOut || (table.isFinished && mostScored);
       // Where high wins, a player at the table who left a blank gained nothing by it.
-      const counts = table.winDirection === 'low' || !round.present.has(column.id);
+      const counts = table.winDirection === 'low' || !wasAtTable(column, round);
       standing.missedPlay ||= isSettled && counts;
+      satThroughRound ||= hasCome && !isLast && round.present.has(id);
     }
   });
-  standing.hasScored ||= column.startingScore !== null;
-  return standing;
-}
-
-function isComplete(round: Round | undefined, columns: readonly TableColumn[]): boolean {
-  return !round || columns.every(({ id }) => round.cells.has(id) || !round.present.has(id));
+  const hasPlayed = standing.hasScored || satThroughRound;
+  return {
+    ...standing,
+    hasScored: standing.hasScored || startingScore !== null,
+    neverPlayed: fromRound !== null && !hasPlayed && (sittingOut || table.isFinished),
+  };
 }
 
 function roundLimitOf(type: GameType, playerCount: number): number | null {
@@ -110,35 +80,7 @@ function roundLimitOf(type: GameType, playerCount: number): number | null {
   return Math.min(Math.max(Math.floor(deck / Math.max(playerCount, 1)), 1), LIMITS.rounds);
 }
 
-function dealerOf(
-  state: ScorecardState,
-  table: Table,
-  playing: readonly TableColumn[],
-  currentRound: number,
-): string | undefined {
-  if (state.dealer ? state.dealer.columnId === null : !table.type.hasDealer) return undefined;
-  const { columns } = table;
-  const firstRound = Math.min(state.dealer?.round ?? 1, currentRound);
-  const playingIds = new Set(playing.map(({ id }) => id));
-  let seat =
-    Math.max(
-      columns.findIndex(({ id }) => id === state.dealer?.columnId),
-      0,
-    ) - 1;
-  for (let round = firstRound; round <= currentRound; round++) {
-    // A round that has begun was dealt by someone who was there, whoever has joined since.
-    const begun = state.rounds[round - 1];
-    const chosenId = round === state.dealer?.round ? state.dealer.columnId : undefined;
-    const canDeal = ({ id }: TableColumn): boolean =>
-      (!begun || begun.present.has(id) || id === chosenId) && (playingIds.has(id) || !!begun?.cells.has(id));
-    const from = seat;
-    const after = columns.findIndex((column, index) => index > from && canDeal(column));
-    seat = after >= 0 ? after : columns.findIndex(canDeal);
-  }
-  return columns[seat]?.id;
-}
-
-function rowsOf(rounds: readonly (Round | undefined)[], table: Table): BoardRow[] {
+function rowsOf(rounds: readonly Round[], table: Table): BoardRow[] {
   const row = (label: string, valueOf: (column: TableColumn) => number | null | undefined): BoardRow => ({
     label,
     cells: table.columns.map((column) => String(valueOf(column) ?? '')),
@@ -150,7 +92,7 @@ function rowsOf(rounds: readonly (Round | undefined)[], table: Table): BoardRow[
   }
   if (summed.length > 0) {
     const sumOf = ({ id }: TableColumn): number =>
-      summed.reduce((sum, round) => sum + (round?.cells.get(id)?.value ?? 0), 0);
+      summed.reduce((sum, round) => sum + (round.cells.get(id)?.value ?? 0), 0);
     rows.push(row(summed.length > 1 ? `1–${summed.length}` : '1', sumOf));
   }
   for (let index = summed.length; index < rounds.length; index++) {
@@ -159,42 +101,45 @@ function rowsOf(rounds: readonly (Round | undefined)[], table: Table): BoardRow[
   return rows;
 }
 
-function outcome(state: ScorecardState, table: Table): Outcome<ScorecardDetail> {
+function outcome(card: Card, table: Table): Outcome<ScorecardDetail> {
   const { type, columns } = table;
-  const rounds = playedRounds(state, table);
-  const standings = columns.map((column) => standingOf(column, rounds, table));
-  const seated = columns.filter((column, index) => column.isNamed || standings[index]?.hasScored);
-  // A spare unnamed column is waited for in the first round only.
-  const playing = (rounds.length > 1 ? seated : columns).filter((column) => !column.sittingOut);
-  const lastIsComplete = isComplete(rounds.at(-1), playing);
+  const hasScore = ({ cells }: Round): boolean => columns.some(({ id }) => cells.has(id));
+  const dealt = card.rounds.all;
+  const isBetweenRounds = !hasScore(card.rounds.inPlay);
+  const rounds = isBetweenRounds ? dealt.slice(0, -1) : dealt;
+  const scored = rounds.map((round) => (hasScore(round) ? round : undefined));
+  while (scored.length > 0 && !scored.at(-1)) scored.pop();
+  const firstRounds = new Map(columns.map((column) => [column.id, firstRoundOf(column, card, rounds)]));
+  const standings = columns.map((column) =>
+    standingOf(column, firstRounds.get(column.id) ?? 1, scored, table),
+  );
 
+  const seated = columns.filter((column, index) => column.isNamed || standings[index]?.hasScored);
   const roundLimit = roundLimitOf(type, seated.length || columns.length);
   const { targetScore } = type;
   const reachedTarget = targetScore != null && standings.some(({ total }) => total >= targetScore);
-  const playedOut = roundLimit !== null && rounds.length - (lastIsComplete ? 0 : 1) >= roundLimit;
-  const over = playedOut || (reachedTarget && (lastIsComplete || type.endsAtOnce === true));
-  const currentRound = Math.min(
-    Math.max(rounds.length + (lastIsComplete && !over ? 1 : 0), 1),
-    LIMITS.rounds,
-  );
+  const playedOut = roundLimit !== null && dealt.length > roundLimit;
+  const over = playedOut || (reachedTarget && (isBetweenRounds || type.endsAtOnce === true));
+  const currentRound = Math.min(Math.max(over ? rounds.length : dealt.length, 1), LIMITS.rounds);
+  const roundIds = [...dealt.map(({ id }) => id), card.rounds.nextId];
+  const {
+    flagging,
+    rounds: { spareId: spareRoundId },
+  } = card;
 
   return {
     standings,
     over,
     progress: `Round ${currentRound}${roundLimit && currentRound <= roundLimit ? ` of ${roundLimit}` : ''}`,
     rows: rowsOf(rounds, table),
-    dealerId: over || table.isFinished ? undefined : dealerOf(state, table, playing, currentRound),
-    detail: { rounds, currentRound, roundLimit, flagging: state.flagging },
+    dealerId: over || table.isFinished || !card.showsDealer ? undefined : card.deal.dealerAt(table),
+    detail: { rounds, roundIds, spareRoundId, currentRound, firstRounds, roundLimit, flagging },
   };
 }
 
-export const scorecardRules: Rules<ScorecardState, ScorecardDetail> = {
-  start: () => ({ rounds: [], dealer: undefined, flagging: true }),
-  apply(state, move, table) {
-    if (move.kind === 'score') setCell(state, move, table);
-    else if (move.kind === 'confirm') confirmCell(state, move);
-    else if (move.kind === 'dealer') state.dealer = move;
-    else if (move.kind === 'flagging') state.flagging = move.on;
-  },
+export const scorecardRules: Rules<Card, ScorecardDetail> = {
+  start: (type) => new Card(type),
+  apply: (card, move, table) => card.apply(move, table),
+  reseat: (card, table) => card.reseat(table),
   outcome,
 };

@@ -56,6 +56,8 @@ export const setsRules: Rules<SetsState, SidesDetail> = {
     line.close();
   },
 
+  stage: ({ line: { period } }) => ({ period, name: `Set ${period}` }),
+
   outcome(state, table) {
     const { line } = state;
     const over = isOver(state, table);

@@ -5,7 +5,7 @@ import { LIMITS } from '../model/limits';
 import { builtInType } from './catalogue';
 import { numberOption, switchOption, withOption } from './options';
 import { type RulesKey, rulesKeyOf } from './registry';
-import { hasHoles } from './scorecard';
+import { hasHoles } from './roundLabels';
 
 export interface PlayerRange {
   min: number;
@@ -106,6 +106,11 @@ export function playerRange(type: GameType): PlayerRange {
   const { min, max } = SETUPS[rulesKeyOf(type)].players;
   const most = Math.min(numberOption(type, 'maxPlayers', max), max);
   return { min: Math.min(numberOption(type, 'minPlayers', min), most), max: most };
+}
+
+/** A card game for partners, such as Spades. */
+export function hasPartners(type: GameType | undefined): boolean {
+  return type !== undefined && switchOption(type, 'partners');
 }
 
 /** A preset offers the ending that it has; an open or custom game offers both. */

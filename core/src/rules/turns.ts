@@ -1,4 +1,4 @@
-import type { Table } from './types';
+import type { Stage, Table } from './types';
 
 export interface Turn<Throw> {
   columnId: string;
@@ -45,4 +45,9 @@ export class Turns<Throw> {
   private note({ columnId }: Turn<Throw>, { columns }: Table): void {
     this.latest = { columnId, seat: columns.findIndex(({ id }) => id === columnId) };
   }
+}
+
+/** The `stage` of a game that is played in turns. */
+export function turnStage({ turns }: { turns: Turns<unknown> }, table: Table): Stage {
+  return { columnId: turns.current(table)?.columnId };
 }

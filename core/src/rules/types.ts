@@ -5,11 +5,13 @@ import type { Move } from './moves';
 
 export interface TableColumn {
   id: string;
-  /** What to call it: its player, its team or "Column 3". */
+  /** What to call it: its player, its team or "Player 3". */
   name: string;
   isNamed: boolean;
   sittingOut: boolean;
   startingScore: number | null;
+  /** The id of the round from which it has a seat, where an entry says. */
+  fromRound: number | null;
 }
 
 /** The game as it stood at a move, or stands now. Columns are in stored order. */
@@ -30,6 +32,8 @@ export interface Standing {
   hasScored: boolean;
   /** Keeps the column unplaced until the keeper says otherwise. */
   missedPlay?: boolean;
+  /** The same, even where everyone else missed something too. */
+  neverPlayed?: boolean;
   /** A few words beside the name on the live page: "Banked", "To throw". */
   note?: string;
 }
@@ -52,6 +56,16 @@ export interface Outcome<Detail> {
   detail: Detail;
 }
 
+/** The turn or period that a move belongs to. One with a `columnId` or a `period` is ended by `next`. */
+export interface Stage {
+  /** Whose turn it is. */
+  columnId?: string;
+  /** Counts up from 1. Two keepers who score the same period have each seen a part of it. */
+  period?: number;
+  /** "2nd quarter" */
+  name?: string;
+}
+
 /**
  * A game's rules: a fold over its moves. `apply` changes the state in place, so that a move costs the
  * same in a long game; `outcome` must therefore hand out nothing that a later `apply` changes.
@@ -60,5 +74,9 @@ export interface Rules<State, Detail> {
   start(type: GameType): State;
   /** An illegal move has no effect. */
   apply(state: State, move: Move, table: Table): Sound | void;
+  /** Someone has come, gone or been named. */
+  reseat?(state: State, table: Table): void;
+  /** Where a move made now would land, for games in which that depends on the moves before it. */
+  stage?(state: State, table: Table): Stage;
   outcome(state: State, table: Table): Outcome<Detail>;
 }

@@ -1,12 +1,13 @@
 import type { Column, Game } from '../game/types';
 import { LIMITS } from '../model/limits';
 import { rulesKeyOf } from '../rules';
-import type { ScorecardDetail } from '../rules/scorecard';
+import { type ScorecardDetail, wasAtTable } from '../rules/scorecard';
 
 export type Scorecard = Game<ScorecardDetail>;
 
 export interface CellRef {
   columnId: string;
+  /** As the card numbers it. Entries name a round by its id. */
   round: number;
 }
 
@@ -23,16 +24,30 @@ export function lastOpenRound({ detail }: Scorecard): number {
   return Math.min(detail.rounds.length + 1, LIMITS.rounds);
 }
 
-/** Those of `order` that still owe a round its score. A spare column is waited for in round 1 only. */
-function owing(game: Scorecard, order: readonly string[], round: number): string[] {
-  const atTable = game.columns.filter((column) => !column.sittingOut);
-  const isPlaying = (column: Column): boolean => round === 1 || !column.isSpare;
-  const playing = new Set(
-    (atTable.some(isPlaying) ? atTable.filter(isPlaying) : atTable).map(({ id }) => id),
+/** The round that has been dealt and has not ended, even where the rules say that the game is over. */
+export function roundInPlay({ detail }: Scorecard): number {
+  return detail.roundIds.length - 1;
+}
+
+/** Whether a round that has scores has a blank that was this column's to fill. */
+export function missesScore({ detail }: Scorecard, column: Column, round: number): boolean {
+  const row = detail.rounds[round - 1];
+  const hasCome = round >= (detail.firstRounds.get(column.id) ?? 1);
+  return !!row && hasCome && row.cells.size > 0 && wasAtTable(column, row) && !row.cells.has(column.id);
+}
+
+/** Those of `order` that still owe a round its score. */
+export function owing(game: Scorecard, order: readonly string[], round: number): string[] {
+  const { rounds, firstRounds } = game.detail;
+  const owes = (column: Column): boolean => {
+    const cells = rounds[round - 1]?.cells;
+    if (round >= roundInPlay(game)) return !cells?.has(column.id);
+    return cells?.size ? missesScore(game, column, round) : round >= (firstRounds.get(column.id) ?? 1);
+  };
+  const ids = new Set(
+    game.columns.filter((column) => !column.sittingOut && owes(column)).map(({ id }) => id),
   );
-  return order.filter(
-    (columnId) => playing.has(columnId) && scoreAt(game, { columnId, round }) === undefined,
-  );
+  return order.filter((columnId) => ids.has(columnId));
 }
 
 function firstOwing(game: Scorecard, order: readonly string[], round: number): CellRef | undefined {
@@ -46,24 +61,19 @@ export function openCell(game: Scorecard, order: readonly string[]): CellRef | u
 }
 
 /**
- * Where Next leads: the next blank in the round, round to its start, and then the next round. `passed` holds
- * the columns that Next left blank in this round, which it does not come back to.
+ * The next blank in a cell's round. In the round in play that goes round to its start, short of the columns
+ * in `passed`, which Next has left blank.
  */
-export function nextCell(
+export function nextInRound(
   game: Scorecard,
   order: readonly string[],
   from: CellRef,
   passed: ReadonlySet<string>,
 ): CellRef | undefined {
-  const played = game.detail.rounds.length;
   const seat = order.indexOf(from.columnId);
-  const later = order.slice(seat + 1);
-  // After a correction, play goes on where it had got to.
-  if (from.round < played) return firstOwing(game, later, from.round) ?? openCell(game, order);
-  const earlier = order.slice(0, seat).filter((columnId) => !passed.has(columnId));
-  const inRound = firstOwing(game, [...later, ...earlier], from.round);
-  if (inRound) return inRound;
-  return game.over ? undefined : firstOwing(game, order, played + 1);
+  const earlier = from.round < roundInPlay(game) ? [] : order.slice(0, seat);
+  const ahead = [...order.slice(seat + 1), ...earlier.filter((columnId) => !passed.has(columnId))];
+  return firstOwing(game, ahead, from.round);
 }
 
 /** The cell that an arrow key leads to; the same one at the edge of the card. */

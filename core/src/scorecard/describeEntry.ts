@@ -3,6 +3,7 @@ import type { GameEntry, GameEntryOf } from '../model/gameEntries';
 import { counted, formatNumber } from '../model/wording';
 import { BULL, YAHTZEE_BOX_RULES } from '../rules';
 import { isScorecard, scoreAt } from './cells';
+import { roundNumberOf } from './drafts';
 
 const RINGS = ['', 'single', 'double', 'treble'];
 
@@ -16,17 +17,40 @@ function describeColumn(entry: GameEntryOf<'column'>, name: string | undefined):
   return given ? `Rename ${name} to ${given}` : `Change ${name}`;
 }
 
-/** An entry in words, for a keeper who has to decide whether it counts. */
+/** "round 3", for the round that entries call by this id. */
+export function roundName(game: Game, id: number): string {
+  const number = isScorecard(game) ? roundNumberOf(game, id) : id;
+  return number === undefined ? 'a deleted round' : `round ${number}`;
+}
+
+/** "Ana 10, Ben 20", in seat order. */
+export function describeRound(
+  { columns }: Game,
+  cells: ReadonlyMap<string, { value: number | null }> | undefined,
+): string {
+  const scores = columns.flatMap(({ id, name }) => {
+    const value = cells?.get(id)?.value;
+    return value === undefined ? [] : [`${name} ${value === null ? 'blank' : formatNumber(value)}`];
+  });
+  return scores.join(', ') || 'No scores';
+}
+
+/** An entry in words, against a game that does not count it. */
 export function describeEntry(game: Game, entry: GameEntry): string {
   const columnId = 'columnId' in entry ? entry.columnId : undefined;
   const known = game.columns.find(({ id }) => id === columnId)?.name;
   const name = known ?? 'A new column';
   switch (entry.kind) {
     case 'score': {
-      const now = isScorecard(game) ? scoreAt(game, entry) : undefined;
+      const round = isScorecard(game) && roundNumberOf(game, entry.round);
+      const now = round ? scoreAt(game, { ...entry, round }) : undefined;
       const value = entry.value === null ? 'blank' : formatNumber(entry.value);
-      return `${name}, round ${entry.round}: ${value}${now === undefined ? '' : ` in place of ${formatNumber(now)}`}`;
+      return `${name}, ${roundName(game, entry.round)}: ${value}${now === undefined ? '' : ` in place of ${formatNumber(now)}`}`;
     }
+    case 'insertRound':
+      return `Insert a round before ${roundName(game, entry.before)}`;
+    case 'deleteRound':
+      return `Delete ${roundName(game, entry.round)}`;
     case 'column':
       return describeColumn(entry, known);
     case 'order':
@@ -50,15 +74,15 @@ export function describeEntry(game: Game, entry: GameEntry): string {
     case 'review':
       return 'Review late entries';
     case 'dealer':
-      return columnId ? `${name} deals round ${entry.round}` : 'Hide the dealer chip';
+      return columnId ? `${name} deals ${roundName(game, entry.round)}` : 'Hide the dealer chip';
     case 'confirm':
-      return `Confirm ${name}, round ${entry.round}`;
+      return `Confirm ${name}, ${roundName(game, entry.round)}`;
     case 'flagging':
       return `${entry.on ? 'Flag' : 'Stop flagging'} doubtful scores`;
     case 'point':
       return `${counted(entry.value, 'point')} to ${name}`;
     case 'next':
-      return 'End the turn or period';
+      return `End ${entry.round === undefined ? 'the turn or period' : roundName(game, entry.round)}`;
     case 'dart':
       if (entry.segment === 0) return 'A dart that missed';
       return `A dart in the ${RINGS[entry.multiplier]} ${entry.segment === BULL ? 'bull' : entry.segment}`;

@@ -3,25 +3,24 @@ import { replayGame } from '../game/replay';
 import type { Column, Game, LoggedGameEntry } from '../game/types';
 import type { Roster } from '../group/roster';
 import { seatsOf } from '../group/seats';
+import type { GameEntry } from '../model/gameEntries';
 import { type GameType, QUICK_GAME } from '../model/gameType';
+import type { Draft } from '../model/log';
 import { gameKey } from '../model/names';
 import { counted, listed } from '../model/wording';
 import { builtInTypeNamed } from '../rules';
 import type { GameSetup } from '../store/tableActions';
-import type { CellRef, Scorecard } from './cells';
+import { type CellRef, missesScore, type Scorecard } from './cells';
 
 /** Blanks in rounds that others scored. Those who left are not owed a zero, which could win them the game. */
-export function unfilledCells({ columns, detail }: Scorecard): CellRef[] {
-  return columns
+export function unfilledCells(game: Scorecard): CellRef[] {
+  return game.columns
     .filter((column) => !column.isSpare && !column.sittingOut)
-    .flatMap(({ id: columnId, startingScore }) => {
-      let hasJoined = startingScore === null;
-      return detail.rounds.flatMap((round, index) => {
-        hasJoined ||= round?.cells.has(columnId) === true;
-        const isOwed = hasJoined && round?.present.has(columnId) && !round.cells.has(columnId);
-        return isOwed ? [{ columnId, round: index + 1 }] : [];
-      });
-    });
+    .flatMap((column) =>
+      game.detail.rounds
+        .map((_, index) => ({ columnId: column.id, round: index + 1 }))
+        .filter(({ round }) => missesScore(game, column, round)),
+    );
 }
 
 const MAX_LISTED = 4;
@@ -37,21 +36,25 @@ export function describeUnfilled({ columns }: Game, cells: readonly CellRef[]): 
   return `${which} have blanks for ${who}.`;
 }
 
-/** The game as it would stand if it were finished now, since finishing can change who is placed. */
-export function previewFinish(
+/** The game as it would stand if the keeper wrote these now. */
+export function previewGame(
   game: Game,
-  entries: readonly LoggedGameEntry[],
+  log: readonly LoggedGameEntry[],
   roster: Roster | undefined,
-  tieBreak: readonly string[],
+  drafts: readonly Draft<GameEntry>[],
 ): Game {
   const { userId: authorId, term } = game.keeper;
-  const stamp = { id: 'preview', updatedAt: Number.MAX_SAFE_INTEGER, deviceId: 'preview', authorId, term };
-  return replayGame(game.info, [...entries, { ...stamp, kind: 'finish', tieBreak: [...tieBreak] }], roster);
+  const entries = drafts.map((draft, index) => {
+    const updatedAt = Number.MAX_SAFE_INTEGER - drafts.length + index;
+    return { ...draft, id: `preview-${index}`, updatedAt, deviceId: 'preview', authorId, term };
+  });
+  return replayGame(game.info, [...log, ...entries], roster);
 }
 
-/** The columns that a result lists, best first. */
+/** The columns that a result lists, best first. None where no one has a place. */
 export function placingsOf({ columns }: Pick<Game, 'columns'>): Column[] {
-  return byPlace(columns.filter((column) => !column.isSpare));
+  const hasResult = columns.some(({ place }) => place !== null);
+  return byPlace(columns.filter((column) => hasResult && !column.isSpare));
 }
 
 export function isTied(column: Column, { columns }: Game): boolean {

@@ -1,10 +1,16 @@
 import { LIMITS } from '../model/limits';
+import { formatNumber } from '../model/wording';
 
 export type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
-export type ScoreKey = Digit | '+' | '-' | 'back' | 'clear';
+/** Only a keyboard has the point and the comma. */
+export type ScoreKey = Digit | '+' | '-' | '.' | ',' | 'back' | 'clear';
+
+export const WHOLE_NUMBERS_ONLY = 'Scores are whole numbers';
 
 const MAX_DIGITS = String(LIMITS.score).length;
 const MAX_LENGTH = 200;
+const WHOLE_NUMBER = /^(\d*|[1-9]\d{0,2}(,\d{3})+)$/;
+const ON_THE_WAY_TO_THOUSANDS = /^[1-9]\d{0,2}(,\d{3})*,\d{0,2}$/;
 
 /**
  * The text after a key. Undefined is nothing typed, which leaves the cell alone; empty text clears it.
@@ -25,13 +31,32 @@ function edit(text: string, key: ScoreKey): string {
   if (key === 'back') return text.slice(0, -1);
   if (text.length >= MAX_LENGTH) return text;
   if (key === '+' || key === '-') return (text.replace(/[+-]$/, '') + key).replace(/^\+/, '');
-  const term = /\d*$/.exec(text)?.[0] ?? '';
+  if (key === '.' || key === ',') return text + key;
+  const term = /[\d.,]*$/.exec(text)?.[0] ?? '';
   if (term === '0') return text.slice(0, -1) + key;
-  return term.length < MAX_DIGITS ? text + key : text;
+  return term.replace(/\D/g, '').length < MAX_DIGITS ? text + key : text;
 }
 
-/** What typed text adds up to: null clears the cell, and a sign alone is no score yet. */
+function termsOf(text: string): string[] {
+  return text.split(/[+-]/);
+}
+
+/**
+ * What typed text adds up to. Null clears the cell, and a sign alone or a fraction is no score. A minus at
+ * the end makes the last number negative.
+ */
 export function typedScore(text: string): number | null | undefined {
   if (text === '') return null;
-  return text.match(/[+-]?\d+/g)?.reduce((sum, term) => sum + Number(term), 0);
+  if (!termsOf(text).every((term) => WHOLE_NUMBER.test(term))) return undefined;
+  const sum = text.replace(/,/g, '').replace(/[+-]?(\d+)-$/, '-$1');
+  return sum.match(/[+-]?\d+/g)?.reduce((total, term) => total + Number(term), 0);
+}
+
+/** Why typed text cannot be stored. While it `mayGoOn`, "1,2" is not yet wrong. */
+export function typingProblem(text: string, mayGoOn = false): string | undefined {
+  const terms = termsOf(text);
+  if (mayGoOn && ON_THE_WAY_TO_THOUSANDS.test(terms.at(-1) ?? '')) terms.pop();
+  if (!terms.every((term) => WHOLE_NUMBER.test(term))) return WHOLE_NUMBERS_ONLY;
+  const isTooLarge = Math.abs(typedScore(text) ?? 0) > LIMITS.score;
+  return isTooLarge ? `The limit is ${formatNumber(LIMITS.score)}` : undefined;
 }

@@ -1,5 +1,6 @@
+import { occupantsOf, type SeatFacts, teamNameOf } from '../group/occupants';
 import type { Roster } from '../group/roster';
-import { seatNamed, seatOf } from '../group/seats';
+import { playsOn, seatOf } from '../group/seats';
 import { nameSchema } from '../model/fields';
 import type { Seat } from '../model/gameEntries';
 import type { Player } from '../model/group';
@@ -9,7 +10,7 @@ import { parseOrRefuse, Refusal } from '../model/refusal';
 import { counted, listed } from '../model/wording';
 import type { PlayerRange } from '../rules';
 import type { Library } from '../store/library';
-import { ensurePlayer } from '../store/tableActions';
+import { ensurePlayer, seatNamed } from '../store/players';
 import { splitNames } from '../toolbox/draws';
 
 export interface Sitter {
@@ -104,13 +105,16 @@ export function lineupIn(lineup: Lineup, roster: Roster | undefined): Lineup {
   return { ...lineup, sitters: [...byKey.values()] };
 }
 
-/** The lineup behind an earlier table. Columns that were never named hold nobody. */
-export function lineupOfSeats(seats: readonly Seat[], roster: Roster | undefined): Lineup {
-  const columns = seats
-    .map(({ label = '', ...seat }): Omit<Sitter, 'team'>[] => {
-      const players = roster?.playersIn({ ...seat, label }) ?? [];
-      if (players.length > 0) return players.map((player) => ({ name: player.name, player }));
-      return label ? [{ name: label }] : [];
+/** Who plays on from an earlier table. Columns that were never named hold nobody, and nor does a club's name. */
+export function lineupOfSeats(
+  seats: readonly (SeatFacts & { sittingOut?: boolean })[],
+  roster: Roster | undefined,
+): Lineup {
+  const columns = occupantsOf(seats, roster)
+    .filter(({ seat, players }) => playsOn({ ...seat, players }))
+    .map(({ seat, name, players }): Omit<Sitter, 'team'>[] => {
+      if (players.length === 0) return name && !seat.teamName ? [{ name }] : [];
+      return players.filter(({ retired }) => !retired).map((player) => ({ name: player.name, player }));
     })
     .filter((people) => people.length > 0);
   const depth = Math.max(0, ...columns.map((people) => people.length));
@@ -120,14 +124,9 @@ export function lineupOfSeats(seats: readonly Seat[], roster: Roster | undefined
   return lineupIn({ sitters, teamCount: depth > 1 ? columns.length : 0 }, roster);
 }
 
-/** "Ana & Cy" */
-export function describeTeam(people: readonly Sitter[]): string {
-  return people.map(({ name }) => name).join(' & ');
-}
-
 /** "Ana, Ben and Cy", or "Ana & Cy vs Ben & Dee". */
 export function describeLineup(lineup: Lineup): string {
-  const columns = columnsOfLineup(lineup).map(describeTeam);
+  const columns = columnsOfLineup(lineup).map(teamNameOf);
   return lineup.teamCount === 0 ? listed(columns) : columns.join(' vs ');
 }
 
@@ -156,11 +155,13 @@ export function seatTeam(library: Library, groupId: string | null, people: reado
 }
 
 export function seatLineup(library: Library, groupId: string | null, lineup: Lineup): Seat[] {
-  return columnsOfLineup(lineup).map((people) => {
+  const known = lineup.sitters.flatMap(({ player }) => player ?? []);
+  return columnsOfLineup(lineup).reduce<Seat[]>((seats, people) => {
     const [only] = people;
     const isTypedAlone = only && !only.player && people.length === 1;
-    return isTypedAlone
-      ? seatNamed(library.rosterOf(groupId), only.name)
+    const seat = isTypedAlone
+      ? seatNamed(library, groupId, only.name, [...known, ...seats])
       : seatTeam(library, groupId, people);
-  });
+    return [...seats, seat];
+  }, []);
 }

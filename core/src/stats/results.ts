@@ -1,7 +1,8 @@
 import { byPlace } from '../game/placings';
+import { seatsIn } from '../game/summary';
+import { occupantsOf } from '../group/occupants';
 import type { Roster } from '../group/roster';
-import { colorAt } from '../model/colors';
-import type { GameSummary, Placing } from '../model/game';
+import type { GameSummary } from '../model/game';
 import type { Player } from '../model/group';
 import { nameKey } from '../model/names';
 import { unnamedColumn } from '../model/unnamed';
@@ -44,22 +45,22 @@ export function personOf({ id, linkedUserId, groupId, name, color }: Player): Pe
   return { key, playerId: id, userId: linkedUserId, name, color };
 }
 
-function peopleIn(placing: Placing, index: number, roster: Roster | undefined): Person[] {
-  const people = roster?.playersIn(placing).map(personOf) ?? [];
-  if (people.length > 0 || !placing.label) return people;
-  const key = `name:${nameKey(placing.label)}`;
-  return [{ key, playerId: key, userId: undefined, name: placing.label, color: colorAt(index) }];
+export function resultOf(summary: GameSummary, roster: Roster | undefined): GameResult {
+  const lines = occupantsOf(seatsIn(summary), roster).map(
+    ({ seat, name, color, players }, index): ResultLine => {
+      const { columnId, number = index + 1, total, place } = seat;
+      const key = `name:${nameKey(name)}`;
+      const strangers = name ? [{ key, playerId: key, userId: undefined, name, color }] : [];
+      const people = players.length > 0 ? players.map(personOf) : strangers;
+      return { columnId, name: name || unnamedColumn(summary.category, number), color, people, total, place };
+    },
+  );
+  return { summary, lines: byPlace(lines) };
 }
 
-export function resultOf(summary: GameSummary, roster: Roster | undefined): GameResult {
-  const lines = summary.placings.map((placing, index): ResultLine => {
-    const { columnId, label, total, place, partnerIds } = placing;
-    const people = peopleIn(placing, index, roster);
-    const keepsLabel = partnerIds !== undefined || summary.category === 'sideline';
-    const name = (keepsLabel && label) || people[0]?.name || unnamedColumn(summary.category, index);
-    return { columnId, name, color: people[0]?.color ?? colorAt(index), people, total, place };
-  });
-  return { summary, lines: byPlace(lines) };
+/** Today's names of a game's named columns, in seat order. */
+export function namesAt(summary: GameSummary, roster: Roster | undefined): string[] {
+  return occupantsOf(seatsIn(summary), roster).flatMap(({ name }) => name || []);
 }
 
 /** Summaries and rosters never change, and several screens ask for the same long history. */

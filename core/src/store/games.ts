@@ -1,4 +1,4 @@
-import { summarize } from '../game/summary';
+import { isOutdated, summarize } from '../game/summary';
 import type { Cancel, Clock } from '../live/channel';
 import { GUEST_ID } from '../model/account';
 import type { GameSummary } from '../model/game';
@@ -29,14 +29,16 @@ export class Games {
     if (userId !== GUEST_ID) disk.makeRoom = () => this.evict();
   }
 
-  /** Reads the logs that were changing, or still owed the server something, when the app last ran. */
+  /** Reads the logs that were changing, or still owed the server something, when the app last ran, or whose summaries are outdated. */
   async resume(): Promise<void> {
     const { ids, orphans } = listJournals(this.disk, GAME_FOLDER);
     await this.disk.remove(orphans);
     // A crash can store a new game's summary but not the game.
     this.dropUnconfirmed();
-    const isUnfinished = (id: string): boolean =>
-      isJournalPending(this.disk, `${GAME_FOLDER}/${id}`) || !this.index.rows.has(id);
+    const isUnfinished = (id: string): boolean => {
+      const row = this.index.rows.get(id);
+      return isJournalPending(this.disk, `${GAME_FOLDER}/${id}`) || !row || isOutdated(row.summary);
+    };
     // One log that storage will not give up must not stop the app.
     await Promise.allSettled(ids.filter(isUnfinished).map((id) => this.load(id)));
     void this.settle();

@@ -1,6 +1,9 @@
+import { inArrivalOrder } from '../game/terms';
 import type { LoggedGameEntry } from '../game/types';
 import type { LoggedGroupEntry } from '../group/replay';
+import { seatOf } from '../group/seats';
 import { GUEST_ID } from '../model/account';
+import { SETUP_STEP } from '../model/gameEntries';
 import { isShelfId } from '../model/group';
 import { type Logged, nextStamp, type Stamped } from '../model/log';
 import { Refusal } from '../model/refusal';
@@ -8,6 +11,7 @@ import type { GameLog } from './gameLog';
 import type { GroupLog } from './groupLog';
 import type { Library } from './library';
 import type { Log } from './log';
+import { keepAcquaintances } from './players';
 import { LOST_CURSOR } from './summaryIndex';
 
 /** Adds what a log lacks as this user's unsent work, so repeating it after a crash adds nothing twice. */
@@ -20,7 +24,7 @@ async function copyInto<Entry extends Stamped, Info>(
   const records = entries
     .filter((entry) => !target.entries.has(entry.id))
     .map((entry) => ({
-      entry: { ...entry, authorId: library.user.id, seq: undefined, receivedAt: undefined, term: undefined },
+      entry: { ...entry, authorId: library.user.id, seq: undefined, receivedAt: undefined },
     }));
   const changes = target.state.info ? records : [{ state: { info } }, ...records];
   const saved = target.record(changes);
@@ -34,31 +38,56 @@ export function personalCopyId(gameId: string, userId: string): string {
   return `${gameId.slice(-40)}-${userId.slice(-16)}`;
 }
 
-/** Replaces a game that the user can no longer reach with a copy of their own, unsent entries included. */
+/**
+ * Replaces a game that the user can no longer reach with a copy of their own, unsent entries included. It has
+ * the same terms and reviews in the same order of arrival, so that it replays to the same board.
+ */
 async function keepPersonalCopy(library: Library, log: GameLog): Promise<string | undefined> {
-  const userId = library.user.id;
+  const {
+    deviceId,
+    user: { id: userId },
+  } = library;
   const copy = await library.games.load(personalCopyId(log.id, userId));
   const { game } = log.view.get();
   if (!game) return undefined;
   copy.gone = undefined;
-  const isOwnToSend = ({ kind, authorId }: LoggedGameEntry): boolean =>
-    kind === 'claim' ? authorId === userId : kind !== 'takeover' && kind !== 'review';
   const info = {
     ...game.info,
     id: copy.id,
     groupId: null,
     createdBy: userId,
-    deviceId: library.deviceId,
+    deviceId,
     broadcastCode: null,
   };
-  // The group's roster will not be there to say which column was theirs.
-  const own = game.columns.find((column) => column.userIds.includes(userId) && column.claimedBy === null);
-  const stamp = { id: 'own-seat', updatedAt: nextStamp(0, log.newestStamp), deviceId: library.deviceId };
-  const claims = own ? [{ ...stamp, kind: 'claim', columnId: own.id, authorId: userId } as const] : [];
+  // A claim is always its author's, so another's cannot come along. The name that it gave a column can.
+  const namings = game.columns.flatMap(
+    ({ id: columnId, claimedBy, label, name, players }): LoggedGameEntry[] => {
+      if (claimedBy === null || claimedBy === userId) return [];
+      const seat = players.length > 0 ? seatOf(players) : { label: label || name };
+      const stamp = {
+        id: `seat-${columnId}`.slice(0, 64),
+        updatedAt: nextStamp(0, log.newestStamp),
+        deviceId,
+      };
+      return [
+        {
+          ...stamp,
+          ...seat,
+          kind: 'column',
+          columnId,
+          authorId: userId,
+          term: game.keeper.term,
+          step: SETUP_STEP,
+        },
+      ];
+    },
+  );
   const held = (): LoggedGameEntry[] =>
-    [...log.entries.values(), ...log.sync.refused.map(({ entry }) => entry)].filter(isOwnToSend);
+    inArrivalOrder([...log.entries.values(), ...log.sync.refused.map(({ entry }) => entry)])
+      .filter(({ kind, authorId }) => kind !== 'claim' || authorId === userId)
+      .map((entry) => (entry.kind === 'takeover' ? { ...entry, deviceId } : entry));
   // The user may go on scoring while the copy is being stored.
-  do await copyInto(library, copy, info, [...held(), ...claims]);
+  do await copyInto(library, copy, info, [...held(), ...namings]);
   while (held().some((entry) => !copy.entries.has(entry.id)));
   return copy.id;
 }
@@ -89,6 +118,7 @@ export async function releaseGroup(library: Library, group: GroupLog): Promise<n
     if (hadNotArrived) await library.announce(id, log.record([{ state: { move: null } }]));
     else if (await releaseGame(library, log, !library.isGuest)) kept += 1;
   }
+  keepAcquaintances(library, group.id);
   games.index.forgetGroup(group.id, games.isHeld);
   games.index.cursors.delete(group.id);
   await games.settle();

@@ -1,9 +1,11 @@
 export type { Storage } from './disk';
+export { setFlagging } from './flagging';
 export type { GameView } from './gameLog';
 export type { GroupView } from './groupLog';
 export { personalCopyId, releaseGroup } from './handover';
 export * from './library';
 export type { LogSync, RefusedEntry } from './log';
+export { ensurePlayer, seatNamed } from './players';
 export type { Preferences } from './preferences';
 export * from './tableActions';
 export * from './watchable';

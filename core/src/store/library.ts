@@ -109,6 +109,7 @@ export class Library {
       createdAt: 0,
     };
     shelf.receiveInfo({ ...(shelf.state.info ?? blank), members });
+    for (const log of this.groupLogs.values()) log.reread();
   }
 
   /** Keeps a game loaded and live until the returned function is called. */
@@ -139,29 +140,16 @@ export class Library {
   }
 
   /**
-   * Adds entries to a loaded game as one step of Undo, in this user's latest term. Throws a `Refusal`,
-   * storing nothing, if any is out of bounds.
+   * Adds entries to a loaded game as one step of Undo, in the present term. Throws a `Refusal`, storing
+   * nothing, if any is out of bounds.
    */
   appendGame(id: string, drafts: readonly Draft<GameEntry>[], step?: string): Promise<boolean> {
-    const log = this.games.log(id);
-    const { replay } = log;
-    if (!replay || log.isRemoved) throw new Refusal('not_found', 'This game is no longer on this device.');
-    const { userId, term } = replay.keeper;
-    if (userId !== this.user.id && drafts.some((draft) => draft.kind !== 'claim')) {
-      throw new Refusal('not_keeper', 'Someone else is keeping this score now.');
-    }
-    const shared = {
-      term: term || undefined,
-      step: step ?? (drafts.length > 1 ? this.platform.newId() : undefined),
-    };
-    const entries = this.stamp(log, gameEntrySchema, drafts, shared);
-    checkColumnLimit(() => replay.game(), entries);
-    const saved = log.record(entries.map((entry) => ({ entry })));
-    for (const entry of entries) {
-      const sound = replay.soundOf(entry.id);
-      if (sound) this.sounded.emit(id, sound);
-    }
-    return this.announce(id, saved);
+    return this.appendInTerm(id, drafts, undefined, step);
+  }
+
+  /** Adds what this user was entering when someone took over, in the term that they kept. */
+  appendLate(id: string, drafts: readonly Draft<GameEntry>[], term: number): Promise<boolean> {
+    return this.appendInTerm(id, drafts, term, undefined);
   }
 
   /** Puts a game of this user's into a group, or with null takes it out. */
@@ -184,10 +172,14 @@ export class Library {
   groupLog(id: string): GroupLog {
     const known = this.groupLogs.get(id);
     if (known) return known;
-    const log = new GroupLog(id, this.user.id, this.disk);
+    const log = new GroupLog(id, this.user.id, this.disk, () => ({
+      viewer: this.user,
+      circles: isShelfId(id) ? this.circles : [],
+    }));
     log.isLoaded = !this.disk.has(`${GROUP_FOLDER}/${id}`);
     this.groupLogs.set(id, log);
     log.changed.subscribe(() => {
+      if (!isShelfId(id)) this.groupLogs.get(this.shelfId)?.reread();
       this.groups.invalidate();
       const groupId = isShelfId(id) ? null : id;
       for (const game of this.games.opened.values())
@@ -240,6 +232,40 @@ export class Library {
     const isSaved = await saved;
     this.written.emit(logId);
     return isSaved;
+  }
+
+  private get circles(): Roster[] {
+    const groups = [...this.groupLogs.values()].flatMap((log) =>
+      isShelfId(log.id) ? [] : (log.group ?? []),
+    );
+    return groups.map(({ roster }) => roster);
+  }
+
+  private appendInTerm(
+    id: string,
+    drafts: readonly Draft<GameEntry>[],
+    earlierTerm: number | undefined,
+    step: string | undefined,
+  ): Promise<boolean> {
+    const log = this.games.log(id);
+    const { replay } = log;
+    if (!replay || log.isRemoved) throw new Refusal('not_found', 'This game is no longer on this device.');
+    const term = earlierTerm ?? replay.keeper.term;
+    if (replay.keeperOfTerm(term) !== this.user.id && drafts.some((draft) => draft.kind !== 'claim')) {
+      throw new Refusal('not_keeper', 'Someone else is keeping this score now.');
+    }
+    const shared = {
+      term: term || undefined,
+      step: step ?? (drafts.length > 1 ? this.platform.newId() : undefined),
+    };
+    const entries = this.stamp(log, gameEntrySchema, drafts, shared).map((entry) => replay.completed(entry));
+    checkColumnLimit(() => replay.game(), entries);
+    const saved = log.record(entries.map((entry) => ({ entry })));
+    for (const entry of entries) {
+      const sound = replay.soundOf(entry.id);
+      if (sound) this.sounded.emit(id, sound);
+    }
+    return this.announce(id, saved);
   }
 
   private setNotices(notices: string[]): void {

@@ -1,16 +1,16 @@
 import type { Game } from '../game/types';
 import { findGameTypeNamed } from '../group/gameTypes';
-import { seatOf } from '../group/seats';
-import { freeColor } from '../model/colors';
 import { nameSchema, type WinDirection } from '../model/fields';
 import { type GameEntry, type Seat, seatSchema, SETUP_STEP } from '../model/gameEntries';
 import { type GameType, QUICK_GAME } from '../model/gameType';
-import type { Player } from '../model/group';
 import { LIMITS } from '../model/limits';
 import type { Draft } from '../model/log';
 import { gameKey } from '../model/names';
 import { parseOrRefuse, Refusal } from '../model/refusal';
+import { isScorecard } from '../scorecard/cells';
+import { isFlaggedIn, rememberFlagging } from './flagging';
 import type { Library } from './library';
+import { enrolPlayers } from './players';
 
 export interface GameSetup {
   /** Null for a quick game. */
@@ -40,6 +40,7 @@ export function startGame(library: Library, setup: GameSetup): string {
   if (winDirection && winDirection !== (gameType ?? QUICK_GAME).winDirection) {
     drafts.push({ kind: 'direction', winDirection });
   }
+  if (gameType && !isFlaggedIn(library, gameType.name)) drafts.push({ kind: 'flagging', on: false });
   if (gameType && groupId) shareGameType(library, groupId, gameType);
   const id = library.createGame({ gameType, groupId, season });
   void library.appendGame(id, drafts, SETUP_STEP);
@@ -59,35 +60,6 @@ export function shareGameType(library: Library, groupId: string | null, gameType
   return copy;
 }
 
-/** The player of that name in a group, or on the shelf for null, added if they are new and there is room. */
-export function ensurePlayer(
-  library: Library,
-  groupId: string | null,
-  name: string,
-  preferredColor?: string,
-): Player | undefined {
-  const roster = library.rosterOf(groupId);
-  if (roster && !roster.named(name) && roster.size < LIMITS.players) {
-    const playerId = library.platform.newId();
-    const color = freeColor(preferredColor, roster.players);
-    void library.appendGroup(groupId ?? library.shelfId, [{ kind: 'player', playerId, name, color }]);
-  }
-  return library.rosterOf(groupId)?.named(name);
-}
-
-/** Ties each named column to a player, so that its result follows them through renames and merges. */
-function seatPlayers(library: Library, game: Game): Draft<GameEntry>[] {
-  const { groupId } = game.info;
-  return game.columns.flatMap((column) => {
-    if (!column.isNamed || column.teamName || column.partnerIds.length > 0) return [];
-    const player =
-      library.rosterOf(groupId)?.playersIn(column)[0] ??
-      ensurePlayer(library, groupId, column.name, column.color);
-    if (!player || (player.id === column.playerId && player.name === column.label)) return [];
-    return [{ ...seatOf([player]), color: column.color, kind: 'column', columnId: column.id }];
-  });
-}
-
 /** A name turns a quick game into a listed type, or counts it as the type that has that name. */
 export function finishGame(
   library: Library,
@@ -100,13 +72,15 @@ export function finishGame(
     const typed = parseOrRefuse(nameSchema, name);
     const type = { ...QUICK_GAME, name: typed, winDirection, builtIn: false };
     listedName = shareGameType(library, game.info.groupId, type).name;
+    if (isScorecard(game) && !game.detail.flagging) rememberFlagging(library, listedName, false);
   }
   const finish = {
     kind: 'finish',
     name: listedName ?? (name === undefined ? undefined : ''),
     tieBreak,
   } as const;
-  const saved = library.appendGame(game.id, [...seatPlayers(library, game), finish], SETUP_STEP);
+  const saved = library.appendGame(game.id, [finish], SETUP_STEP);
+  enrolPlayers(library, game);
   void library.games.settle();
   return saved;
 }

@@ -1,11 +1,14 @@
 import { apiClient, type Call, readServerAddress, type Transport } from '../api/client';
 import type { RouteInput, RouteName, RouteReply } from '../api/routes';
+import type { Game } from '../game/types';
 import type { Cancel } from '../live/channel';
 import { GUEST_ID, type Profile, profileSchema, type User } from '../model/account';
 import { parseOrRefuse, Refusal } from '../model/refusal';
 import { Disk, Saver } from '../store/disk';
+import { borrowName } from '../store/guestName';
 import { adoptGuestData, hasOwnData } from '../store/handover';
 import { Library, type LibraryPlatform } from '../store/library';
+import { followProfile } from '../store/players';
 import { Preferences } from '../store/preferences';
 import { Watchable } from '../store/watchable';
 import { ACCOUNT_LANE } from './context';
@@ -17,6 +20,7 @@ import {
   GUEST_PREFIX,
   readDeviceRecord,
   RECORD_KEY,
+  STORAGE_FORMAT,
 } from './deviceRecord';
 import { Syncer } from './syncer';
 
@@ -73,7 +77,8 @@ export class Device {
     const record = await readDeviceRecord(disk, platform.newId);
     const [preferences, library] = await Promise.all([Preferences.open(disk), openLibrary(platform, record)]);
     const device = new Device(platform, disk, preferences, record, library);
-    if (!disk.has(RECORD_KEY)) await device.saver.save();
+    if (!disk.has(RECORD_KEY) || record.format < STORAGE_FORMAT)
+      await device.update({ format: STORAGE_FORMAT });
     if (record.account) {
       // A locked keychain must not keep the user from their games.
       const secret = await platform.vault.get().catch(() => null);
@@ -144,14 +149,23 @@ export class Device {
   }
 
   async updateProfile(changes: Partial<Profile>): Promise<void> {
-    const profile = parseOrRefuse(profileSchema, { ...this.library.user, ...changes });
+    const { library } = this;
+    const before = library.user;
+    const profile = parseOrRefuse(profileSchema, { ...before, ...changes });
     if (this.record.account) {
       if (!this.syncer) throw new Refusal('signed_out', 'Sign in again to change your name or colour.');
       await this.online(null, 'updateMe', { body: profile });
-      return;
+      return followProfile(library, before, profile);
     }
-    this.library.setUser({ ...profile, id: GUEST_ID });
+    library.setUser({ ...profile, id: GUEST_ID });
+    followProfile(library, before, profile);
     await this.update({ guest: profile });
+  }
+
+  /** Keeps a guest's name in step with their claim in a game. */
+  async followClaim(game: Game): Promise<void> {
+    const displayName = borrowName(this.library, game);
+    if (displayName) await this.updateProfile({ displayName });
   }
 
   /** Null goes back to the server that the app was built for. */

@@ -5,7 +5,7 @@ import { idSchema } from '../model/fields';
 import { type Disk, readJson } from '../store/disk';
 
 /** Covers every key that the app stores. Raise it only together with a migration. */
-export const STORAGE_FORMAT = 1;
+export const STORAGE_FORMAT = 2;
 export const DEVICE_PREFIX = 'game-night/device/';
 export const GUEST_PREFIX = 'game-night/guest/';
 export const RECORD_KEY = 'record';
@@ -14,7 +14,8 @@ const accountSchema = z.object({ user: userSchema, server: z.string() });
 export type Account = z.infer<typeof accountSchema>;
 
 const recordSchema = z.object({
-  format: z.literal(STORAGE_FORMAT),
+  /** Format 1 lacks only newer kinds of entry, and has summaries that `Games` brings up to date. */
+  format: z.literal([1, STORAGE_FORMAT]),
   deviceId: idSchema,
   /** Replaces the server that the app was built for. */
   server: z.string().nullable(),

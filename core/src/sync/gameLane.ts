@@ -1,3 +1,4 @@
+import { isOutsideTerms } from '../game/terms';
 import type { GameEntry } from '../model/gameEntries';
 import { isRefusal, type Refusal } from '../model/refusal';
 import type { GameLog } from '../store/gameLog';
@@ -36,8 +37,7 @@ async function sendMove(context: SyncContext, log: GameLog): Promise<void> {
 
 /** Only a term's keeper can score in it. Anyone can claim, and a take-over is judged by itself. */
 function sharesRefusal({ code }: Refusal, refused: GameEntry, later: GameEntry): boolean {
-  const needsKeeper = ({ kind }: GameEntry): boolean => kind !== 'claim' && kind !== 'takeover';
-  return code === 'not_keeper' && refused.term === later.term && [refused, later].every(needsKeeper);
+  return code === 'not_keeper' && refused.term === later.term && ![refused, later].some(isOutsideTerms);
 }
 
 /** An answer may arrive after the game has left this device, and must not bring it back. */

@@ -28,11 +28,14 @@ export function wheelStop(fromDegrees: number, slice: number, sliceCount: number
   return (Math.ceil(fromDegrees / 360) + SPIN_TURNS - (slice + 0.5) / sliceCount) * 360;
 }
 
-/** Names typed or pasted with commas or line breaks between them. */
+/** A pasted list's bullet or number. */
+const LIST_MARK = /^\s*([-*•–]|\d{1,2}[.)])\s+/;
+
+/** Names typed or pasted with commas, tabs or line breaks between them. */
 export function splitNames(typed: string): string[] {
   return typed
-    .split(/[,;，、\n]/)
-    .map(cleanName)
+    .split(/[,;，、\t\r\n]/)
+    .map((name) => cleanName(name.replace(LIST_MARK, '')))
     .filter(Boolean);
 }
 

@@ -86,7 +86,12 @@ test('a spreadsheet that splits on semicolons finds no formula inside a name', (
 
 test('each partner has a row of the CSV, with their team', async () => {
   const { roster } = (await openClub()).group();
-  const team = { label: 'Sharks', playerId: roster.named('Ana')!.id, partnerIds: [roster.named('Cy')!.id] };
+  const team = {
+    label: 'Sharks',
+    teamName: 'Sharks',
+    playerId: roster.named('Ana')!.id,
+    partnerIds: [roster.named('Cy')!.id],
+  };
   const csv = historyCsv([resultOf(summary('Spades', new Date(2025, 2, 8), team), roster)]);
   expect(
     Papa.parse<string[]>(csv)

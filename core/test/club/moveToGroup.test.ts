@@ -22,14 +22,9 @@ async function played(club: Awaited<ReturnType<typeof openClub>>, seats: Seat[])
     id,
     scored.map(({ id: columnId }, value) => ({ kind: 'score', columnId, round: 1, value })),
   );
-  const matches = async () => matchToRoster(await game(), library.rosterOf(null), group().roster);
+  const matches = async () => matchToRoster(await game(), group().roster);
   const seated = async () =>
-    (await game()).columns.map((column) =>
-      group()
-        .roster.playersIn(column)
-        .map(({ name }) => name)
-        .join('+'),
-    );
+    (await game()).columns.map(({ players }) => players.map(({ name }) => name).join('+'));
   return { game, matches, seated };
 }
 

@@ -10,7 +10,10 @@ import {
   nameKey,
   publishedGroup,
   publishedGroupSchema,
+  occupantsOf,
   replayGroup,
+  type Roster,
+  type SeatFacts,
 } from '../../src';
 
 type GroupDraft = Draft<GroupEntry>;
@@ -62,13 +65,15 @@ describe('the roster', () => {
   const rosterOf = (drafts: GroupDraft[], ...members: GroupInfo['members']) =>
     replayGroup(infoWith(...members), logOf(drafts)).roster;
 
+  const playersIn = (roster: Roster, seat: SeatFacts) => occupantsOf([seat], roster)[0]?.players;
+
   it('follows merges, then the account link', () => {
     const roster = rosterOf(
       [player('a'), player('b'), player('c'), merge('a', 'b'), merge('b', 'c')],
       member('user', 'a'),
     );
     expect(roster.players).toMatchObject([{ id: 'c', linkedUserId: 'user' }]);
-    expect(roster.playersIn({ label: 'old name', playerId: 'a' })).toMatchObject([{ id: 'c' }]);
+    expect(playersIn(roster, { label: 'old name', playerId: 'a' })).toMatchObject([{ id: 'c' }]);
     expect(roster.named('A')?.id).toBe('c');
   });
 
@@ -93,10 +98,14 @@ describe('the roster', () => {
 
   it('gives a team’s result to every partner, and a stranger’s claim to the seated player', () => {
     const roster = rosterOf([player('a'), player('b')]);
-    expect(roster.playersIn({ label: 'a & b', playerId: 'a', partnerIds: ['b'] })).toHaveLength(2);
-    expect(roster.playersIn({ label: 'a', playerId: 'a', claimedBy: 'stranger' })).toMatchObject([
-      { id: 'a' },
-    ]);
+    expect(playersIn(roster, { label: 'a & b', playerId: 'a', partnerIds: ['b'] })).toHaveLength(2);
+    expect(
+      playersIn(roster, {
+        label: 'a',
+        playerId: 'a',
+        claim: { userId: 'stranger', label: 'Sam', color: undefined },
+      }),
+    ).toMatchObject([{ id: 'a' }]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import {
   addToPlaylist,
+  changePlayer,
   createPlaylist,
   deleteCustomGame,
   describeLineup,
@@ -14,9 +15,11 @@ import {
   finishGame,
   gamesOfPlaylist,
   type Lineup,
+  playAgainInNight,
   progressOfNights,
   QUICK_GAME,
   rankedStandings,
+  rematchSetup,
   reopenGame,
   seatLineup,
   startGame,
@@ -49,7 +52,15 @@ async function openNight(gameTypeIds: string[], teams = 0) {
     return id;
   }
 
-  async function finish(id: string) {
+  async function finish(id: string, scores = [4, 3, 2, 1]) {
+    const { columns } = await gameIn(library, id);
+    const cells = columns.flatMap(({ id: columnId, sittingOut }, seat) =>
+      sittingOut || scores[seat] === undefined ? [] : { columnId, round: 1, value: scores[seat] },
+    );
+    await library.appendGame(
+      id,
+      cells.map((cell) => ({ kind: 'score', ...cell })),
+    );
     await finishGame(library, await gameIn(library, id), {});
     await library.games.settle();
     return id;
@@ -106,15 +117,9 @@ test('neither a deleted game nor a deleted type holds the night up', async () =>
 });
 
 test('ranks by wins, then average place, and lets people share a place', async () => {
-  const { library, begin, finish, progress } = await openNight(['uno', 'uno', 'uno']);
+  const { begin, finish, progress } = await openNight(['uno', 'uno', 'uno']);
   async function play(position: number, scores: number[]) {
-    const id = await begin(position);
-    const { columns } = await gameIn(library, id);
-    await library.appendGame(
-      id,
-      columns.map(({ id: columnId }, seat) => ({ kind: 'score', columnId, round: 1, value: scores[seat]! })),
-    );
-    await finish(id);
+    await finish(await begin(position), scores);
     return rankedStandings(progress().results).map(({ place, person }) => `${place} ${person.name}`);
   }
   await play(0, [4, 3, 2, 1]);
@@ -140,6 +145,76 @@ test.each([
   await finish(await begin(0, withTeamCount(table(0), 2)));
   expect(describeLineup(table(1))).toBe(names);
   expect(describeLineup(table(2))).toBe('Ana & Cy vs Ben & Dee');
+});
+
+test.each([0, 2])('teams made for Spades break up for Hearts, in a night that began in %i', async (teams) => {
+  const { begin, finish, table } = await openNight(['spades', 'hearts', 'euchre', 'spades'], teams);
+  await finish(await begin(0, withTeamCount(table(0), 2)));
+  expect([1, 2, 3].map((position) => describeLineup(table(position)))).toEqual([
+    'Ana, Ben, Cy and Dee',
+    'Ana & Cy vs Ben & Dee',
+    'Ana & Cy vs Ben & Dee',
+  ]);
+});
+
+test('someone who sat out or was retired is seated neither in the next game nor by Play Again', async () => {
+  const { library, group, begin, finish, table } = await openNight(['hearts', 'skyjo']);
+  changePlayer(library, group().roster.named('Cy')!, { retired: true });
+  expect(describeLineup(table(0))).toBe('Ana, Ben and Dee');
+  const id = await begin(0);
+  const columnId = (await gameIn(library, id)).columns[1]!.id;
+  await library.appendGame(id, [{ kind: 'column', columnId, sittingOut: true }]);
+  await finish(id);
+  expect(describeLineup(table(1))).toBe('Ana and Dee');
+  changePlayer(library, group().roster.named('Dee')!, { retired: true });
+  expect(describeLineup(table(1))).toBe('Ana');
+  expect(rematchSetup(await gameIn(library, id)).seats).toMatchObject([{ label: 'Ana' }]);
+});
+
+test('an empty, deleted or resultless game never displaces a finished one', async () => {
+  const { library, begin, finish, says, progress } = await openNight(['uno', 'hearts']);
+  await finish(await begin(0));
+  const expectUnmoved = () =>
+    expect([says(), describeNightWinners(progress().results)]).toEqual([
+      'Game 2 of 2 · Hearts is next',
+      'Ana wins the night',
+    ]);
+  const stray = await begin(0);
+  expectUnmoved();
+  await finish(stray, []);
+  expectUnmoved();
+  await library.deleteGame(stray);
+  expectUnmoved();
+});
+
+test('a game that is finished counts, although it was skipped meanwhile', async () => {
+  const { begin, finish, fill, says, progress } = await openNight(['uno']);
+  const id = await begin(0);
+  fill(0, null);
+  expect([progress().slots[0]?.state, says()]).toEqual(['skipped', '0 games played']);
+  await finish(id);
+  expect([progress().slots[0]?.state, says()]).toEqual(['finished', '1 game played']);
+});
+
+test('Play Again counts for the night, but not on a later day', async () => {
+  const { library, clock, begin, finish, says, progress } = await openNight(['uno', 'hearts']);
+  async function again(id: string) {
+    const before = await gameIn(library, id);
+    const gameId = startGame(library, rematchSetup(before));
+    playAgainInNight(library, before, gameId);
+    await library.games.settle();
+    return gameId;
+  }
+  const second = await again(await finish(await begin(0)));
+  expect(says()).toBe('Game 1 of 2 · Uno is in play');
+  await finish(second, [1, 9, 2, 3]);
+  expect([says(), describeNightWinners(progress().results)]).toEqual([
+    'Game 2 of 2 · Hearts is next',
+    'Ben wins the night',
+  ]);
+  await clock.advance(24 * 3_600_000);
+  await finish(await again(second));
+  expect(progress().results).toHaveLength(2);
 });
 
 test('keeps its games when the playlist is edited or deleted', async () => {

@@ -1,21 +1,24 @@
-import type { ScorecardDetail } from '../../src';
+import { type ScorecardDetail, scoreDraft } from '../../src';
 import { TestGame } from '../support';
 
 export type Card = TestGame<ScorecardDetail>;
 
-/** A scorecard with these rounds, each a score for every column in order; null leaves a blank. */
+/** Enters a score for every column in order; null leaves a cell as it is. */
+export function enter(card: Card, round: number, scores: (number | null)[]): Card {
+  scores.forEach((value, seat) => {
+    if (value !== null) card.play(scoreDraft(card.game, { columnId: orderOf(card)[seat]!, round }, value));
+  });
+  return card;
+}
+
+/** A scorecard with these rounds. */
 export function cardOf(
   names: string[],
   rounds: (number | null)[][],
   type: ConstructorParameters<typeof TestGame>[0] = null,
 ): Card {
   const card = new TestGame<ScorecardDetail>(type, names);
-  rounds.forEach((scores, index) =>
-    scores.forEach((value, seat) => {
-      if (value !== null)
-        card.play({ kind: 'score', columnId: orderOf(card)[seat]!, round: index + 1, value });
-    }),
-  );
+  rounds.forEach((scores, index) => enter(card, index + 1, scores));
   return card;
 }
 

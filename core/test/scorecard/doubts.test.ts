@@ -1,7 +1,18 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { doubtsOf } from '../../src';
+import {
+  builtInType,
+  doubtsOf,
+  finishGame,
+  type GameType,
+  QUICK_SETUP,
+  rematchSetup,
+  type Scorecard,
+  setFlagging,
+  startGame,
+} from '../../src';
+import { gameIn, openGuest } from '../store/guest';
 import { type Card, cardOf } from './card';
 
 const columnOf = (scores: (number | null)[]) =>
@@ -19,6 +30,19 @@ test.each([
   [[10, null, 10, 900], []],
   [[0, 0, 0, 0, 1], [5]],
   [[1000, -1001], [2]],
+  [[3, 3, 3, 4, 4], [4]],
+  [
+    [20, 25, 22, 2500, 250],
+    [4, 5],
+  ],
+  [
+    [20, 25, 2500, 250],
+    [3, 4],
+  ],
+  [
+    [20, 25, 22, 250, 120, 24],
+    [4, 5],
+  ],
 ])('of %j, rounds %j are doubtful', (scores, rounds) => {
   expect(flagged(columnOf(scores))).toEqual(rounds);
 });
@@ -46,4 +70,21 @@ test('flags agree with the textbook mean and sample deviation', () => {
       },
     ),
   );
+});
+
+test('calling scores normal is remembered for that game type, and for a quick game once it has a name', async () => {
+  const { library } = await openGuest();
+  const start = async (gameType: GameType | null) =>
+    (await gameIn(library, startGame(library, { ...QUICK_SETUP, gameType }))) as Scorecard;
+  const flags = async (gameType: GameType | null) => (await start(gameType)).detail.flagging;
+  const [canasta, hearts] = [builtInType('canasta')!, builtInType('hearts')!];
+  setFlagging(library, await start(canasta), false);
+  const quick = await start(null);
+  setFlagging(library, quick, false);
+  expect([await flags(canasta), await flags(hearts), await flags(null)]).toEqual([false, true, true]);
+
+  await finishGame(library, await gameIn(library, quick.id), { name: 'Big Two' });
+  expect(await flags(rematchSetup(await gameIn(library, quick.id)).gameType)).toBe(false);
+  setFlagging(library, await start(canasta), true);
+  expect(await flags(canasta)).toBe(true);
 });

@@ -7,13 +7,14 @@ import {
   describeUnfilled,
   isTied,
   namesakeColumn,
-  previewFinish,
+  previewGame,
   rematchSetup,
   renamedSeat,
   startingOffers,
   suggestGameNames,
   unfilledCells,
 } from '../../src';
+import { openGuest } from '../store/guest';
 import { entryAt, type GameDraft } from '../support';
 import { cardOf } from './card';
 
@@ -78,7 +79,7 @@ test('the preview shows the places that finishing gives', () => {
       fc.shuffledSubarray(['ana', 'ben', 'cy']),
       (rounds, type, tieBreak) => {
         const card = cardOf(TRIO, rounds, type);
-        const preview = previewFinish(card.game, card.entries, undefined, tieBreak);
+        const preview = previewGame(card.game, card.entries, undefined, [{ kind: 'finish', tieBreak }]);
         expect(preview.columns.map(({ place }) => place)).toEqual(
           card.play({ kind: 'finish', tieBreak }).places,
         );
@@ -113,14 +114,15 @@ test('game names are suggested once each, my own first', () => {
   ]);
 });
 
-test('renaming changes only what differs, and partners keep their players', () => {
+test('renaming changes only what differs, and partners keep their players', async () => {
+  const { library } = await openGuest();
   const { game } = cardOf(['Zoe', 'Ben'], []).play(
     { kind: 'column', columnId: 'zoe', label: 'Zoë' },
     { kind: 'column', columnId: 'ben', partnerIds: ['p2'] },
   );
   const [zoe, partners] = game.columns;
-  expect(renamedSeat(game, zoe, undefined, ' Zoë ')).toEqual({});
-  expect(renamedSeat(game, partners, undefined, 'Owls')).toEqual({ teamName: 'Owls' });
+  expect(renamedSeat(library, game, zoe, ' Zoë ')).toEqual({});
+  expect(renamedSeat(library, game, partners, 'Owls')).toEqual({ teamName: 'Owls' });
   expect(namesakeColumn(game, 'ben', undefined, 'ZOE')).toBe(zoe);
   expect(namesakeColumn(game, zoe?.id, undefined, 'ZOE')).toBeUndefined();
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { LIMITS, type ScoreKey, typedScore, typeKey } from '../../src';
+import { LIMITS, type ScoreKey, typedScore, typeKey, typingProblem } from '../../src';
 
 /** "<" is backspace. */
 function typed(keys: string, saved?: number) {
@@ -26,9 +26,33 @@ test.each([
   ['<', 12, '1', 1],
   ['<<', 12, '', null],
   ['-', 12, '-', undefined],
+  ['20-', undefined, '20-', -20],
+  ['-20-', undefined, '-20-', -20],
+  ['12+5-', undefined, '12+5-', 7],
+  ['1,250', undefined, '1,250', 1250],
+  ['1,250,005-1,000', undefined, '1,250,005-1,000', 1_249_005],
 ])('%s over %s reads %s and scores %s', (keys, saved, text, score) => {
   expect(typed(keys, saved)).toBe(text);
   expect(typedScore(text)).toBe(score);
+});
+
+test.each(['1.5', '0,5', '1,25', '.5', '1.250', '0,500', '12,5000', '3+1,5', '5.'])(
+  '%s is no score',
+  (keys) => {
+    expect([typedScore(typed(keys)!), typingProblem(typed(keys)!)]).toEqual([
+      undefined,
+      'Scores are whole numbers',
+    ]);
+  },
+);
+
+test('a comma is not yet wrong while thousands may follow', () => {
+  expect(['1,', '1,25', '0,', '1.'].map((text) => typingProblem(text, true) !== undefined)).toEqual([
+    false,
+    false,
+    true,
+    true,
+  ]);
 });
 
 test('erasing what was typed in a blank cell leaves nothing to save', () => {

@@ -11,6 +11,7 @@ import {
   shareGameType,
   startGame,
 } from '../../src';
+import { STORAGE_FORMAT } from '../../src/sync/deviceRecord';
 import { drainPromises } from './fakes';
 import { gameIn, openGuest } from './guest';
 
@@ -143,7 +144,7 @@ describe('damaged storage', () => {
 
   it('refuses storage from a newer release without touching it', async () => {
     const { storage } = await openGuest();
-    storage.values.set('game-night/device/record', '{"format":2}');
+    storage.values.set('game-night/device/record', JSON.stringify({ format: STORAGE_FORMAT + 1 }));
     await expect(openGuest(storage)).rejects.toThrow('saved by a newer Game Night');
   });
 });
@@ -213,7 +214,7 @@ describe('finishing', () => {
     const game = await finishAs(library, '', [' ZOE', 'Ben', ''], groupId);
     const roster = library.rosterOf(groupId)?.players ?? [];
     expect(roster.map((player) => player.name)).toEqual(['Zoë', 'Ben']);
-    expect(game.columns.map((column) => column.playerId)).toEqual([roster[0].id, roster[1].id, null]);
+    expect(game.columns.map((column) => column.players)).toEqual([[roster[0]], [roster[1]], []]);
   });
 
   it('takes the result away on reopening, and keeps the name', async () => {

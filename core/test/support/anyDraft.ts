@@ -22,6 +22,7 @@ const anyMove = fc.oneof(
   draft('score', { columnId, round: between(1, 5), value: fc.option(value) }),
   draft('point', { columnId, value }),
   draft('next'),
+  draft('next', { round: between(1, 5) }),
   draft('dart', { segment: fc.oneof(between(0, 20), fc.constant(25)), multiplier: between(1, 3) }),
   draft('turn', { total: between(0, 180).filter((total) => turnTotalSchema.safeParse(total).success) }),
   draft('hit'),
@@ -38,6 +39,9 @@ const anyUpset = fc.oneof(
   draft('column', { columnId, sittingOut: fc.boolean() }),
   draft('order', { columnIds: fc.array(columnId, { maxLength: 4 }) }),
   draft('direction', { winDirection: fc.constantFrom('high', 'low') }),
+  draft('insertRound', { round: between(1, 8), before: between(1, 5) }),
+  draft('deleteRound', { round: between(1, 5) }),
+  draft('dealer', { columnId: fc.option(columnId), round: between(1, 5) }),
   draft('instantWin', { columnId }),
   draft('openPlay', { counts: fc.boolean() }),
 );

@@ -16,6 +16,7 @@ const KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)[] | null } =
   feedMarks: ['groupId', 'count'],
   broadcasts: null,
   codeClaims: ['gameId', 'userId'],
+  staleSummaries: ['gameId'],
 };
 
 const PAGE = 500;

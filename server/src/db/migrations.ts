@@ -101,9 +101,16 @@ async function createTables({ schema }: Kysely<unknown>): Promise<void> {
   for (const statement of statements) await statement.execute();
 }
 
+/** Summaries gained fields, and a game without scores lost its result. The server refreshes them as it starts. */
+async function markSummariesStale(db: Kysely<unknown>): Promise<void> {
+  await db.schema.createTable('staleSummaries').addColumn('gameId', 'text', key).execute();
+  await sql`insert into "staleSummaries" select id from games`.execute(db);
+}
+
 /** Add to the end and never edit: the same statements run on SQLite and PostgreSQL. */
 const MIGRATIONS: Record<string, Migration> = {
   '0001-tables': { up: createTables },
+  '0002-summaries': { up: markSummariesStale },
 };
 
 /** A database's format is the number of migrations that it has had. */

@@ -112,6 +112,8 @@ export interface Tables {
   feedMarks: FeedMarkRow;
   broadcasts: BroadcastRow;
   codeClaims: CodeClaimRow;
+  /** Games whose summaries a migration has outdated. */
+  staleSummaries: { gameId: string };
 }
 
 export type Db = Kysely<Tables>;

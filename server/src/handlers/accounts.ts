@@ -10,6 +10,7 @@ import {
   startSession,
   userOf,
 } from '../store/accounts';
+import { restateCodeClaims } from '../store/claims';
 import { groupsOf, insertGroup, notifyMembersChanged } from '../store/groups';
 import { lockLog } from '../store/logs';
 import { addMember, endMembership, eraseGroup } from '../store/membership';
@@ -76,6 +77,8 @@ export const accountHandlers = {
       const profile = { displayName: body.displayName ?? user.displayName, color: body.color ?? user.color };
       await writer.db.updateTable('users').set(profile).where('id', '=', id).execute();
       for (const group of await groupsOf(writer, id)) notifyMembersChanged(writer, group.id);
+      const isChanged = profile.displayName !== user.displayName || profile.color !== user.color;
+      if (isChanged) await restateCodeClaims(writer, { id, ...profile });
       writer.notify({ type: 'accountChanged', userId: id });
       return { user: userOf({ ...user, ...profile }) };
     }),

@@ -1,8 +1,8 @@
 import { Refusal } from '@game-night/core';
 import { beginBroadcast, endBroadcast, requireBroadcast } from '../store/broadcasts';
+import { claimFor } from '../store/claims';
 import { recordCodeClaim } from '../store/codeClaims';
-import { type GameRecord, lockGame, replayOfGame, requireGame } from '../store/games';
-import { claimFor } from '../store/gameWrites';
+import { type GameRecord, gameWithRoster, lockGame, replayOfGame, requireGame } from '../store/games';
 import { isMember } from '../store/groups';
 import { readLiveBoard } from '../store/liveBoard';
 import { lockLog } from '../store/logs';
@@ -32,6 +32,19 @@ export const broadcastHandlers = {
   getLive: ({ store, limits, address, params }) =>
     limits.codes.guess(address, 'not_found', () =>
       store.read(async (reader) => ({ board: await readLiveBoard(reader, params.code) })),
+    ),
+
+  getOwnColumn: ({ store, limits, address, user, params }) =>
+    limits.codes.guess(address, 'not_found', () =>
+      store.read(async (reader) => {
+        const { gameId } = await requireBroadcast(reader, params.code);
+        const game = await requireGame(reader, gameId);
+        const { columns } = await gameWithRoster(reader, game);
+        const isInGroup = await isMember(reader, game.homeId, user.id);
+        const claimed = columns.find(({ claimedBy }) => claimedBy === user.id);
+        const own = claimed ?? columns.find(({ userIds }) => isInGroup && userIds.includes(user.id));
+        return { columnId: own?.id ?? null, claimed: claimed !== undefined };
+      }),
     ),
 
   async claimByCode({ store, limits, address, user, params, body }) {

@@ -9,6 +9,7 @@ import {
   shelfIdOf,
   type Stored,
 } from '@game-night/core';
+import { claimFor } from '../store/claims';
 import { dismissCodeClaim, findCodeClaim } from '../store/codeClaims';
 import {
   gameInfoOf,
@@ -19,14 +20,7 @@ import {
   replayOfGame,
   requireGame,
 } from '../store/games';
-import {
-  announceGame,
-  appendToGame,
-  claimFor,
-  eraseGame,
-  MAY_NOT_TAKE_OVER,
-  rehomeGame,
-} from '../store/gameWrites';
+import { announceGame, appendToGame, eraseGame, MAY_NOT_TAKE_OVER, rehomeGame } from '../store/gameWrites';
 import { isMember, lockGroup, requireGroup } from '../store/groups';
 import { idTaken, insertLog, isCreated, lockLog, readLog, serverStamp } from '../store/logs';
 import type { Handlers } from './types';

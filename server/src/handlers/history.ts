@@ -8,7 +8,7 @@ import {
   type Roster,
 } from '@game-night/core';
 import { listSummaries, type Position, readFeed } from '../store/feed';
-import { type GroupRecord, groupsOf, readableGroup, replayOfGroup } from '../store/groups';
+import { type GroupRecord, groupsOf, readableGroup, replayOfHome } from '../store/groups';
 import type { Reader } from '../store/store';
 import { signedOut } from '../store/accounts';
 import type { Handlers } from './types';
@@ -48,7 +48,7 @@ export const historyHandlers = {
       const groups = await groupsInScope(reader, user.id, groupId);
       const rosters = new Map<string | null, Roster>();
       for (const group of groups) {
-        rosters.set(isShelfId(group.id) ? null : group.id, (await replayOfGroup(reader, group)).roster);
+        rosters.set(isShelfId(group.id) ? null : group.id, (await replayOfHome(reader, group)).roster);
       }
       const groupIds = groups.map(({ id }) => id);
       const results = finishedResults(await listSummaries(reader, groupIds), (id) => rosters.get(id));

@@ -1,6 +1,6 @@
 import { type Board, publicBoard, type Roster, type Sound } from '@game-night/core';
 import type { EntriesNotice } from '../db/notices';
-import { type GameRecord, replayOfGame, requireGame, rosterOf } from '../store/games';
+import { type GameRecord, homeOf, replayOfGame, requireGame } from '../store/games';
 import type { Reader } from '../store/store';
 
 interface Known {
@@ -32,7 +32,7 @@ export class GameView {
   async board(reader: Reader): Promise<Board> {
     const { known } = this;
     const game = await this.gameIn(known, reader);
-    known.roster ??= await rosterOf(reader, game);
+    known.roster ??= (await homeOf(reader, game)).roster;
     return publicBoard((await replayOfGame(reader, game)).game(known.roster));
   }
 

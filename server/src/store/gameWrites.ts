@@ -1,21 +1,12 @@
-import {
-  checkColumnLimit,
-  type GameEntry,
-  moveSchema,
-  Refusal,
-  summarize,
-  type User,
-} from '@game-night/core';
+import { checkClaim, checkColumnLimit, type GameEntry, isMove, Refusal, summarize } from '@game-night/core';
 import { endBroadcast, endOrphanedBroadcasts, renewBroadcast } from './broadcasts';
 import { postToClaimers } from './codeClaims';
 import { postSummary } from './feed';
-import { type GameRecord, mayKeep, replayOfGame } from './games';
-import { deleteLogs, insertEntries, serverStamp, withoutRepeats } from './logs';
+import { type GameRecord, homeOf, mayKeep, replayOfGame } from './games';
+import { deleteLogs, insertEntries, withoutRepeats } from './logs';
 import type { Writer } from './store';
 
 // Each function here takes a game whose log the transaction has locked.
-
-const MOVES = new Set<string>(moveSchema.options.map((move) => move.shape.kind.value));
 
 export const MAY_NOT_TAKE_OVER =
   "Only the game's creator, the group's owner or someone seated in the game can take over scoring.";
@@ -38,10 +29,18 @@ async function checkEntries(
   authorId: string,
   entries: readonly GameEntry[],
 ): Promise<void> {
+  const home = entries.some(({ kind }) => kind === 'claim') ? await homeOf(writer, game) : undefined;
   const replay = await replayOfGame(writer, game);
+  const seated = home && replay.game(home.roster);
   const begun = new Set<number>();
-  for (const { id, kind, term = 0 } of entries) {
-    if (kind === 'claim') continue;
+  for (const entry of entries) {
+    const { id, kind, term = 0 } = entry;
+    if (kind === 'claim') {
+      // A batch that takes the game over speaks for its keeper from there on.
+      if (seated && entry.columnId && begun.size === 0)
+        checkClaim(seated, home, authorId, entry.columnId, id);
+      continue;
+    }
     const keeperId = begun.has(term) ? authorId : replay.keeperOfTerm(term);
     if (kind === 'takeover') {
       if (keeperId !== undefined) throw new Refusal('conflict', 'That term has already begun.', id);
@@ -65,7 +64,9 @@ export async function appendToGame(
   if (entries.length === 0) return;
   const store = async (part: readonly GameEntry[]): Promise<void> => {
     await checkEntries(writer, game, authorId, part);
-    await insertEntries(writer, game, authorId, part, isLive && given.length === 1);
+    const replay = await replayOfGame(writer, game);
+    const completed = part.map((entry) => replay.completed(entry));
+    await insertEntries(writer, game, authorId, completed, isLive && given.length === 1);
   };
 
   // What comes before a take-over goes in first, since it may be the claim that seats its author.
@@ -79,27 +80,8 @@ export async function appendToGame(
   }
 
   const wasFinished = game.finished;
-  if (wasFinished || entries.some(({ kind }) => !MOVES.has(kind))) await announceGame(writer, game);
+  if (wasFinished || !entries.every(isMove)) await announceGame(writer, game);
   if (!wasFinished || !game.finished) await renewBroadcast(writer, game);
-}
-
-export async function claimFor(
-  writer: Writer,
-  game: GameRecord,
-  user: User,
-  columnId: string | null,
-): Promise<void> {
-  const { columns } = (await replayOfGame(writer, game)).game();
-  const held = columns.find(({ claimedBy }) => claimedBy === user.id);
-  if ((held?.id ?? null) === columnId) return;
-  if (columnId !== null) {
-    const wanted = columns.find(({ id }) => id === columnId);
-    if (!wanted) throw new Refusal('conflict', 'That column is not in this game.');
-    if (wanted.claimedBy !== null) throw new Refusal('conflict', 'Someone else has claimed that column.');
-  }
-  await appendToGame(writer, game, user.id, [
-    { ...serverStamp(writer, game), kind: 'claim', columnId, label: user.displayName, color: user.color },
-  ]);
 }
 
 export async function rehomeGame(writer: Writer, game: GameRecord, homeId: string): Promise<void> {

@@ -2,14 +2,14 @@ import {
   type Game,
   type GameInfo,
   GameReplay,
+  type Group,
   isShelfId,
   type LoggedGameEntry,
   mayTakeOver,
-  type Roster,
 } from '@game-night/core';
 import { prepared } from '../db/prepared';
 import type { GameRow, LogRow } from '../db/schema';
-import { noAccess, replayOfGroup, requireGroup } from './groups';
+import { noAccess, replayOfHome, requireGroup } from './groups';
 import { absenceOf, lockLog } from './logs';
 import type { Reader, Writer } from './store';
 
@@ -71,13 +71,13 @@ export async function replayOfGame(reader: Reader, game: GameRecord): Promise<Ga
   return replay;
 }
 
-export async function rosterOf(reader: Reader, { homeId }: GameRecord): Promise<Roster> {
-  return (await replayOfGroup(reader, await requireGroup(reader, homeId))).roster;
+export async function homeOf(reader: Reader, { homeId }: GameRecord): Promise<Group> {
+  return replayOfHome(reader, await requireGroup(reader, homeId));
 }
 
 /** The game with its players as its home's roster knows them today. */
 export async function gameWithRoster(reader: Reader, game: GameRecord): Promise<Game> {
-  const roster = await rosterOf(reader, game);
+  const { roster } = await homeOf(reader, game);
   return (await replayOfGame(reader, game)).game(roster);
 }
 

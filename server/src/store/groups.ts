@@ -8,6 +8,7 @@ import {
   type LoggedGroupEntry,
   Refusal,
   replayGroup,
+  type Roster,
   type User,
 } from '@game-night/core';
 import { prepared } from '../db/prepared';
@@ -86,17 +87,33 @@ export async function groupInfoOf({ db }: Reader, group: GroupRow): Promise<Grou
   return { id, name, ownerId, members, inviteToken, createdAt };
 }
 
-const replays = new WeakMap<object, { basis: string; group: Group }>();
+const replays = new WeakMap<object, { basis: string; circles: Roster[]; group: Group }>();
 
-export async function replayOfGroup(reader: Reader, record: GroupRecord): Promise<Group> {
+/** A shelf takes the groups whose players can sit in its games. */
+export async function replayOfGroup(
+  reader: Reader,
+  record: GroupRecord,
+  circles: Roster[] = [],
+): Promise<Group> {
   const info = await groupInfoOf(reader, record);
   const entries = await reader.logs.entriesOf(record);
   const basis = JSON.stringify([entries.length, info]);
   const known = replays.get(entries);
-  if (known?.basis === basis) return known.group;
-  const group = replayGroup(info, entries as LoggedGroupEntry[]);
-  replays.set(entries, { basis, group });
+  const isSame = (rosters: Roster[]): boolean =>
+    rosters.length === circles.length && rosters.every((roster, index) => roster === circles[index]);
+  if (known?.basis === basis && isSame(known.circles)) return known.group;
+  const group = replayGroup(info, entries as LoggedGroupEntry[], { circles });
+  replays.set(entries, { basis, circles, group });
   return group;
+}
+
+/** The group as its games need it, which for a shelf is with all the people that its owner knows. */
+export async function replayOfHome(reader: Reader, record: GroupRecord): Promise<Group> {
+  const circles: Roster[] = [];
+  for (const other of isShelfId(record.id) ? await groupsOf(reader, record.ownerId) : []) {
+    if (other.id !== record.id) circles.push((await replayOfGroup(reader, other)).roster);
+  }
+  return replayOfGroup(reader, record, circles);
 }
 
 export async function insertGroup(

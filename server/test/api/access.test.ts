@@ -106,6 +106,7 @@ const ROUTE_TABLE: Record<RouteName, Case<object>[]> = {
   startBroadcast: [[['creator'], ({ game }) => ({ params: game })]],
   stopBroadcast: [[['creator'], ({ game }) => ({ params: game })]],
   getLive: [[ROLES, ({ code }) => ({ params: { code } })]],
+  getOwnColumn: [[SIGNED_IN, ({ code }) => ({ params: { code } })]],
   claimByCode: [[SIGNED_IN, ({ code }) => ({ params: { code }, body: { columnId: 'c' } })]],
   createGroup: [[SIGNED_IN, () => ({ body: { id: newId(), name: 'Club' } })]],
   listGroups: [[SIGNED_IN]],

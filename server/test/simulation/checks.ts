@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 
-import { type Library, personalCopyId, publicBoard, publishedGroup, replayGame } from '@game-night/core';
+import {
+  type Library,
+  personalCopyId,
+  publicBoard,
+  publishedGroup,
+  replayGame,
+  replayGroup,
+} from '@game-night/core';
 
 import type { Phone } from './phone';
 import type { Person, SavedEntry, World } from './world';
@@ -69,6 +76,12 @@ export function checkNothingCrossed(world: World): void {
   }
 }
 
+/** On a phone, its user's own player wears their colour. */
+function asAnyoneSees(library: Library, groupId: string) {
+  const { state, entries } = library.groupLogs.get(groupId)!;
+  return replayGroup(state.info!, entries.values());
+}
+
 export async function checkListsAgree(world: World, phone: Phone, person: Person): Promise<string[]> {
   const library = phone.library!;
   const read = await world.readerFor(person);
@@ -81,7 +94,7 @@ export async function checkListsAgree(world: World, phone: Phone, person: Person
   const byId = <Item extends { id: string }>(items: Item[]) =>
     asJson(items.toSorted((a, b) => (a.id < b.id ? -1 : 1)));
   assert.deepEqual(
-    byId(held.map(({ group }) => publishedGroup(group))),
+    byId(held.map(({ group }) => publishedGroup(asAnyoneSees(library, group.id)))),
     byId(groups),
     `${phone.name}: groups differ`,
   );

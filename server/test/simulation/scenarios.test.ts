@@ -1,4 +1,4 @@
-import { createGroup, finishGame, LIMITS, QUICK_SETUP, startGame } from '@game-night/core';
+import { createGroup, finishGame, LIMITS, personalCopyId, QUICK_SETUP, startGame } from '@game-night/core';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -251,6 +251,42 @@ it('keeps a group that was joined again while the device was letting it go', asy
   await wait(10_000);
 
   expect(libraryOf(ben).groups.get().has(groupId)).toBe(true);
+});
+
+describe('a personal copy', () => {
+  it('replays to the board that it was copied from, whatever was ignored', async () => {
+    const id = await startShared();
+    await score(ana, id, 1, 1, 8);
+    await wait();
+    goOffline(ana);
+    const body = { deviceId: libraryOf(ben).deviceId };
+    await settled(ben.device!.online(id, 'takeOver', { params: { id }, body }));
+    await score(ben, id, 0, 1, 6);
+    await wait();
+    await score(ana, id, 0, 1, 12);
+    goOnline(ana);
+    await wait(20_000);
+    const dismiss = viewOn(ben, id).game!.lateEntries.map((entry) => entry.id);
+    await settled(libraryOf(ben).appendGame(id, [{ kind: 'review', accept: [], dismiss }]));
+    expect([dismiss.length, totalsOn(ben, id)]).toEqual([1, [6, 8]]);
+
+    goOffline(ben);
+    const userId = libraryOf(ben).user.id;
+    await settled(ana.device!.online(groupId, 'removeMember', { params: { id: groupId, userId } }));
+    goOnline(ben);
+    await wait(20_000);
+    const copyId = personalCopyId(id, userId);
+    await settled(score(ben, copyId, 0, 2, 0));
+    const { board } = await (await world.readerFor(ben.person))('getGame', { params: { id: copyId } });
+    expect([totalsOn(ben, copyId), board.columns.map(({ total }) => total)]).toEqual([
+      [6, 8],
+      [6, 8],
+    ]);
+    expect(viewOn(ben, copyId).game).toMatchObject({
+      lateEntries: [],
+      columns: [{ name: 'ana' }, { userIds: [userId] }],
+    });
+  });
 });
 
 describe('deleting an account', () => {
