@@ -169,9 +169,12 @@ test('a claim by code puts the column first and the result in the claimer’s hi
   const game = await liveGame(server, NAMES, 'hearts');
   await game.round(1, [1, 5, 7, 13]);
   const path = `/app/watch/${game.code}`;
-  const cy = await newDevice({ path, signedInAs: await server.signUp('Cy') });
+  const signedInAs = await server.signUp('Cy');
+  const [cy, tablet] = [await newDevice({ path, signedInAs }), await newDevice({ path, signedInAs })];
   await cy.getByRole('button', { name: 'Cy: total' }).click();
   await button(cy, 'This is me').click();
+  for (const page of [cy, tablet])
+    await expect(page.getByRole('button', { name: /^Cy: total.*, You$/ })).toBeVisible();
   await expectInApp(cy, ['Cy 7', 'Ana 1', 'Ben 5', 'Dee 13']);
   await cy.reload();
   await expectInApp(cy, ['Cy 7', 'Ana 1', 'Ben 5', 'Dee 13']);
@@ -194,6 +197,7 @@ test('a guest’s claim reorders their own screen and tells no one', async ({ ne
   await guest.getByRole('button', { name: 'Dee: total' }).click();
   await button(guest, 'This is me').click();
   await expectInApp(guest, ['Dee 1', 'Ana 4', 'Ben 3', 'Cy 2']);
+  await expect(guest.getByRole('button', { name: /, You$/ })).toBeHidden();
   const { board } = await server.call('GET', `/live/${game.code}`);
   expect(board.columns[3]).toMatchObject({ label: 'Dee', claimed: false });
 

@@ -55,6 +55,7 @@ test('past players and games are offered next time, under their present names', 
   await quickGame(page);
   await header(page, 'Player 2').click();
   await button(page, 'Ana').click();
+  await button(page, 'Done · 4 players').click();
   await expect(header(page, 'Ana')).toBeVisible();
   await button(page, 'Finish').click();
   await button(page, 'Deck Rummy').click();
@@ -62,10 +63,12 @@ test('past players and games are offered next time, under their present names', 
   await expect(page.getByRole('textbox', { name: 'Game name' })).toHaveValue('Deck Rummy');
 });
 
-test('Finish fills a half-played round with zeros, and breaks a tie', async ({ newDevice }) => {
+test('Finish fills a half-played round with zeros, and breaks a tie, which stays broken after Reopen', async ({
+  newDevice,
+}) => {
   const page = await newDevice();
   await quickGame(page, ['Ana', 'Ben', 'Cy']);
-  await typeScores(page, [45, 50, 40, '', 5]);
+  await typeScores(page, [45, 50, 40, 5]);
   await button(page, 'Finish').click();
   await expect(shown(page, 'Round 2 has no score for Ben and Cy.')).toBeVisible();
   await expectAccessible(page);
@@ -78,6 +81,11 @@ test('Finish fills a half-played round with zeros, and breaks a tie', async ({ n
   await button(page, 'Save result').click();
   await expect(page.getByRole('heading', { name: 'Ben won' })).toBeVisible();
   await expect(page.getByRole('group', { name: '2nd: Ana, 50' })).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Reopen').click();
+  await saveResult(page);
+  await expect(page.getByRole('heading', { name: 'Ben won' })).toBeVisible();
 });
 
 test('someone who leaves a low-wins game early does not win it, unless the keeper says so', async ({
@@ -86,7 +94,7 @@ test('someone who leaves a low-wins game early does not win it, unless the keepe
   const page = await newDevice();
   await quickGame(page, ['Ana', 'Ben', 'Cy']);
   await button(page, 'High wins').click();
-  await typeScores(page, [10, 20, 5, '']);
+  await typeScores(page, [10, 20, 5]);
   await header(page, 'Cy').click();
   await button(page, 'Sit out').click();
   await cell(page, 'Ana', 2).click();
@@ -106,7 +114,7 @@ test('Play Again restarts the same table, once on a double tap', async ({ newDev
   await score(page, 3, 4);
   await saveResult(page, 'Porch Rummy');
   await button(page, 'Play Again').evaluate((again: HTMLElement) => [again.click(), again.click()]);
-  await expectTotals(page, ['Ana: total 0, 1st', 'Ben: total 0, 1st']);
+  await expectTotals(page, ['Ana: total 0', 'Ben: total 0']);
   await expect(button(page, 'Low wins')).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByRole('button', { name: 'Porch Rummy Round 1' })).toHaveCount(1);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { button, rename, shown } from './scoring';
+import { button, namePlayers, shown } from './scoring';
 import { type Account, expect, type TestServer } from './support';
 
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
@@ -41,7 +41,7 @@ export async function writeRules(page: Page, text: string) {
 export async function quickGameInGroup(page: Page, names: string[]) {
   await button(page, 'New game').click();
   await inDialog(page, 'Quick Game').click();
-  for (const [index, name] of names.entries()) await rename(page, `Player ${index + 1}`, name);
+  if (names.length > 0) await namePlayers(page, names);
 }
 
 /** From a saved result, back past its board. */

@@ -16,7 +16,14 @@ export const header = (page: Page, name: string) => page.getByRole('button', { n
 export async function quickGame(page: Page, names: string[] = []) {
   await button(page, 'Quick Game').click();
   await expect(cell(page, 'Player 1', 1)).toBeVisible();
-  for (const [index, name] of names.entries()) await rename(page, `Player ${index + 1}`, name);
+  if (names.length > 0) await namePlayers(page, names);
+}
+
+/** In the sheet that an unnamed column opens. */
+export async function namePlayers(page: Page, names: string[], tapped = 'Player 1') {
+  await header(page, tapped).click();
+  await page.getByRole('textbox', { name: 'Add names' }).fill(names.join(', '));
+  await page.getByRole('button', { name: /^Done · / }).click();
 }
 
 export async function rename(page: Page, from: string, to: string) {

@@ -10,6 +10,7 @@ import {
   saveResult,
   score,
   shown,
+  tapKeys,
 } from './scoring';
 import { type Account, expect, expectAccessible, type NewDevice, test, type TestServer } from './support';
 
@@ -157,20 +158,63 @@ test('after a take-over, the first device’s unsent scores are kept and none co
   await keeper.context().setOffline(false);
   await expect(shown(keeper, 'Your other device took over scoring')).toBeVisible();
   await expect(button(keeper, 'Next')).toBeHidden();
-  const totals = (lou: number) => [
-    'Kit: total 10, 3rd',
-    `Lou: total ${lou}, 2nd`,
-    'Max: total 30, 1st',
-    'Player 4: total 0',
-  ];
-  for (const page of [keeper, follower]) await expectTotals(page, totals(25));
+  for (const page of [keeper, follower])
+    await expectTotals(page, ['Kit: total 10, 2nd', 'Lou: total 25, 1st', 'Max: total 0, 3rd']);
 
-  await expect(shown(follower, '1 late entry')).toBeVisible();
+  await expect(shown(follower, 'not counted yet: Round 1')).toBeVisible();
   await button(follower, 'Review').click();
+  await expect(shown(follower, 'Theirs: Kit 10, Lou 20, Max 30')).toBeVisible();
   await expectAccessible(follower);
-  await button(follower, 'Count Lou, round 1: 20 in place of 25').click();
-  for (const page of [keeper, follower]) await expectTotals(page, totals(20));
-  await expect(shown(follower, 'late entry')).toBeHidden();
+  await button(follower, 'Use theirs: Round 1').click();
+  for (const page of [keeper, follower])
+    await expectTotals(page, ['Kit: total 10, 3rd', 'Lou: total 20, 2nd', 'Max: total 30, 1st']);
+  await expect(shown(follower, 'not counted yet')).toBeHidden();
+});
+
+test('a number half typed over a score that arrives unseen starts another hand, and both can count', async ({
+  newDevice,
+  server,
+}) => {
+  const { keeper, follower } = await keeperAndFollower(newDevice, await server.signUp('Ana'), ['Kit', 'Lou']);
+  await score(keeper, 1, 2);
+  await synced(keeper);
+  await keeper.context().setOffline(true);
+  await score(keeper, 10, 20);
+  await takeOver(follower);
+  await tapKeys(follower, '5');
+  await keeper.context().setOffline(false);
+  await expect(cell(follower, 'Lou', 2)).toHaveAccessibleName(/: 20$/);
+
+  await score(follower, 0, 7);
+  await button(follower, 'Review').click();
+  await button(follower, 'Keep both rounds: Round 2').click();
+  for (const page of [keeper, follower])
+    await expectTotals(page, ['Kit: total 61, 1st', 'Lou: total 29, 2nd']);
+});
+
+test('a number half typed when another device takes over is kept', async ({ newDevice, server }) => {
+  const { keeper, follower } = await keeperAndFollower(newDevice, await server.signUp('Ana'), ['Kit', 'Lou']);
+  await tapKeys(keeper, '42');
+  await takeOver(follower);
+  await expect(cell(follower, 'Kit', 1)).toHaveAccessibleName('Kit, round 1: 42');
+  await expect(cell(follower, 'Lou', 1)).toHaveAccessibleName(/selected/);
+});
+
+test('a saved result stands until its keeper accepts a late score', async ({ newDevice, server }) => {
+  const { keeper, follower } = await keeperAndFollower(newDevice, await server.signUp('Ana'), ['Kit', 'Lou']);
+  await score(keeper, 1, 2);
+  await synced(keeper);
+  await keeper.context().setOffline(true);
+  await score(keeper, 100);
+  await takeOver(follower);
+  await saveResult(follower);
+  await keeper.context().setOffline(false);
+  await button(follower, 'Review').click();
+  await expect(shown(keeper, 'Finished · Lou won')).toBeVisible();
+  await expect(shown(follower, 'With all counted: Kit 101, Lou 2')).toBeVisible();
+  await button(follower, 'Count all').click();
+  await expect(follower.getByRole('heading', { name: 'Kit won' })).toBeVisible();
+  await expect(shown(keeper, 'Finished · Kit won')).toBeVisible();
 });
 
 test('a take-over needs the server, and says so', async ({ newDevice, server }) => {

@@ -54,8 +54,9 @@ test('a half-typed number is saved when the app is hidden, and typing goes on af
 
 test('a guest who claims a named column keeps that name in the result', async () => {
   await press('Edit Player 3');
-  await type('Name', 'Ana');
-  await press('This is me');
+  await type('Add names', 'Ana');
+  await press('This is me: Ana', 'checkbox');
+  await press('Done · 4 players');
   expect(screen.getAllByLabelText(/^Edit /)[0]).toHaveAccessibleName('Edit Ana, you');
 
   await enter('7', 'Finish');

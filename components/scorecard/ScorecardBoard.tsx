@@ -69,7 +69,8 @@ export function ScorecardBoard(props: BoardProps<ScorecardDetail>): ReactElement
 
   const addColumn = useCallback(() => {
     if (!entry.save()) return;
-    if (startingOffers(entry.game)) setIsAdding(true);
+    const needsForm = startingOffers(entry.game) || entry.game.columns.every(({ isNamed }) => isNamed);
+    if (needsForm) setIsAdding(true);
     else play(columnDraft(entry.game, { columnId: newColumnId(library) }));
   }, [entry, play, library]);
   const editColumn = useCallback((id: string) => entry.save() && onColumnPress(id), [entry, onColumnPress]);

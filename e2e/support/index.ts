@@ -9,6 +9,7 @@ import {
 
 import { type Account, TestServer } from './server';
 import { signedInStorage } from './signedInStorage';
+import { tapUnhurriedly } from './unhurried';
 
 export { expect };
 export { type Account, TestServer } from './server';
@@ -56,6 +57,7 @@ export const test = base.extend<{ newDevice: NewDevice }, { server: TestServer }
       contexts.push(context);
       context.on('weberror', (thrown) => errors.push(thrown.error()));
       const page = await context.newPage();
+      await tapUnhurriedly(page);
       await prepare?.(page);
       await page.goto(path);
       return page;

@@ -3,6 +3,7 @@ import {
   displayColumns,
   type Draft,
   endRoundDraft,
+  firstOwing,
   type GameEntry,
   isKeptBy,
   isScorecard,
@@ -55,9 +56,12 @@ export function isSameCell(one: CellRef | undefined, other: CellRef | undefined)
   return one?.columnId === other?.columnId && one?.round === other?.round;
 }
 
-/** Changes when someone joins, leaves, moves or sits out. */
-function seatingOf({ columns }: Scorecard): string {
-  return columns.map(({ id, sittingOut, userIds }) => [id, sittingOut, ...userIds]).join();
+/** Changes when someone joins, leaves, moves or sits out, and when a round is inserted. */
+function layoutOf({ columns, detail }: Scorecard): string {
+  return [
+    detail.spareRoundId,
+    columns.map(({ id, sittingOut, userIds }) => [id, sittingOut, userIds]),
+  ].join();
 }
 
 /** Where a chosen cell is now, since rounds can be inserted and deleted. */
@@ -213,8 +217,15 @@ export class ScoreEntry {
     const { typing, picked } = this;
     if (typing) return cellNow(game, typing);
     const cell = picked && cellNow(game, picked);
-    if (!cell || seatingOf(game) !== seatingOf(picked.game)) return undefined;
+    if (!cell || layoutOf(game) !== layoutOf(picked.game)) return undefined;
     return scoreAt(game, cell) === scoreAt(picked.game, picked.cell) ? cell : undefined;
+  }
+
+  /** A round that has just been inserted is the one to fill in. */
+  private insertedCell(game: Scorecard, order: readonly string[]): CellRef | undefined {
+    const latest = this.log.entries.get(game.undoTarget ?? '');
+    const round = latest?.kind === 'insertRound' && roundNumberOf(game, latest.round);
+    return round ? firstOwing(game, order, round) : undefined;
   }
 
   private locate(): Place {
@@ -223,7 +234,9 @@ export class ScoreEntry {
     const { user, deviceId } = this.library;
     const order = displayColumns(game.columns, user).map(({ id }) => id);
     const canScore = isKeptBy(game, user.id, deviceId) && game.status !== 'finished';
-    const cursor = canScore ? (this.chosenCell(game) ?? openCell(game, order)) : undefined;
+    const cursor = canScore
+      ? (this.chosenCell(game) ?? this.insertedCell(game, order) ?? openCell(game, order))
+      : undefined;
     return { game, order, cursor, saved: cursor && scoreAt(game, cursor) };
   }
 }

@@ -21,6 +21,7 @@ function occupy(
   columns: readonly SeatedColumn[],
   claims: ReadonlyMap<string, Claim>,
   roster: Roster | undefined,
+  isInPlay: boolean,
 ): Occupied[] {
   const seats = columns.map((column) => {
     const claim = claims.get(column.id);
@@ -29,7 +30,7 @@ function occupy(
       claim: claim && { userId: claim.authorId, label: claim.label ?? '', color: claim.color },
     };
   });
-  return occupantsOf(seats, roster).map(({ seat: { claim, ...column }, name, ...occupant }) => ({
+  return occupantsOf(seats, roster, isInPlay).map(({ seat: { claim, ...column }, name, ...occupant }) => ({
     ...column,
     ...occupant,
     name: name || column.name,
@@ -116,7 +117,7 @@ export class GameFold {
   }
 
   read(claims: ReadonlyMap<string, Claim>, roster: Roster | undefined): FoldedGame {
-    const occupied = occupy(this.seating.columns, claims, roster);
+    const occupied = occupy(this.seating.columns, claims, roster, this.status !== 'finished');
     const table = this.tableOf(occupied);
     const outcome = this.rules.outcome(this.state, table);
     const tieBreak = table.isFinished ? this.tieBreak : [];

@@ -1,6 +1,6 @@
 import type { GameEntryOf } from '../model/gameEntries';
 import type { Logged } from '../model/log';
-import { overlooked, termOf } from './terms';
+import { lateAmong, overlooked, termOf } from './terms';
 import type { LoggedGameEntry } from './types';
 
 type Score = Logged<GameEntryOf<'score'>>;
@@ -13,9 +13,27 @@ export interface Triage {
 
 /** The id of the scorecard round that an entry is part of. */
 export function roundOf(entry: LoggedGameEntry): number | undefined {
-  return entry.kind === 'score' || entry.kind === 'confirm' || entry.kind === 'next'
-    ? entry.round
-    : undefined;
+  switch (entry.kind) {
+    case 'score':
+    case 'confirm':
+    case 'next':
+    case 'insertRound':
+      return entry.round;
+    default:
+      return undefined;
+  }
+}
+
+/** The late entry that inserted the round of a late score, whose id then means nothing to other keepers. */
+export function insertionOf(
+  entry: LoggedGameEntry,
+  late: Iterable<LoggedGameEntry>,
+): GameEntryOf<'insertRound'> | undefined {
+  for (const other of late) {
+    if (other.kind === 'insertRound' && other.round === roundOf(entry) && termOf(other) === termOf(entry))
+      return other;
+  }
+  return undefined;
 }
 
 /** Equal for entries that write the same cell of a scorecard or a Yahtzee sheet. */
@@ -103,10 +121,12 @@ export function triage(
   received: readonly LoggedGameEntry[],
 ): Triage {
   const judge = new Judge(counted, new Map(received.map((entry, index) => [entry, index])));
+  const insertions = [...lateAmong(received)].filter(({ kind }) => kind === 'insertRound');
   const laterFirst = [...open].sort((a, b) => termOf(b) - termOf(a));
   const verdicts = [...groupedBy(laterFirst, (entry) => `${termOf(entry)}/${roundOf(entry)}`).values()].map(
     (entries): Triage => {
-      const round = entries[0] && roundOf(entries[0]);
+      const [first] = entries;
+      const round = first && !insertionOf(first, insertions) ? roundOf(first) : undefined;
       return round === undefined ? { fills: [], waiting: entries } : judge.judgeRound(entries, round);
     },
   );

@@ -41,11 +41,13 @@ function seatedIn(seat: SeatFacts, roster: Roster | undefined): Player[] {
 
 /**
  * Who is in each column of a table today: the one answer, for cards, results and stats alike. A member's claim
- * speaks first, then the seated player as merges and links leave them, and a typed name last.
+ * speaks first, then the seated player as merges and links leave them, and a typed name last. During play a
+ * claimed column still shows a name that the table made up for it.
  */
 export function occupantsOf<Seat extends SeatFacts>(
   seats: readonly Seat[],
   roster: Roster | undefined,
+  isInPlay = false,
 ): Occupant<Seat>[] {
   const table = seats.map((seat) => ({
     seat,
@@ -62,7 +64,9 @@ export function occupantsOf<Seat extends SeatFacts>(
     const players = !claimer ? staying : isTeam ? [...new Set([...staying, claimer])] : [claimer];
     const isNamedElsewhere =
       !!claimer && table.some((other) => other.seat !== seat && other.seated.includes(claimer));
-    const lendsName = claimer && !isTeam && !isNamedElsewhere && claimer.name !== GUEST_NAME;
+    const keepsLabel =
+      isTeam || isNamedElsewhere || (isInPlay && seated.length === 0 && label !== claim?.label);
+    const lendsName = claimer && !keepsLabel && claimer.name !== GUEST_NAME;
     const isWhole = !isTeam || seated.length > 1;
     const seatedName = (isWhole && teamNameOf(seated)) || label;
     const userIds = [claim?.userId, ...players.map(({ linkedUserId }) => linkedUserId)];

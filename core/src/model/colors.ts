@@ -36,6 +36,7 @@ export function withDistinctColors<Seat extends { color: string }>(
   seats: readonly Seat[],
   favoured: readonly Seat[],
 ): Seat[] {
+  if (new Set(seats.map(({ color }) => color)).size === seats.length) return [...seats];
   const byRight = [...favoured, ...seats];
   const spares = [...colorsLeftBy(seats), ...colorsLeftBy(favoured)];
   let moved = 0;

@@ -49,7 +49,7 @@ function standingOf(
 ): Standing {
   const { id, startingScore, sittingOut, fromRound } = column;
   const standing = { total: startingScore ?? 0, hasScored: false, missedPlay: false };
-  let satThroughRound = false;
+  let blanksAtTable = 0;
   scored.forEach((round, index) => {
     if (!round) return;
     const cell = round.cells.get(id);
@@ -63,10 +63,11 @@ function standingOf(
       // Where high wins, a player at the table who left a blank gained nothing by it.
       const counts = table.winDirection === 'low' || !wasAtTable(column, round);
       standing.missedPlay ||= isSettled && counts;
-      satThroughRound ||= hasCome && !isLast && round.present.has(id);
+      if (hasCome && wasAtTable(column, round)) blanksAtTable += 1;
     }
   });
-  const hasPlayed = standing.hasScored || satThroughRound;
+  // One blank may be only the round in which they came and went.
+  const hasPlayed = standing.hasScored || blanksAtTable > 1;
   return {
     ...standing,
     hasScored: standing.hasScored || startingScore !== null,

@@ -50,7 +50,7 @@ export function owing(game: Scorecard, order: readonly string[], round: number):
   return order.filter((columnId) => ids.has(columnId));
 }
 
-function firstOwing(game: Scorecard, order: readonly string[], round: number): CellRef | undefined {
+export function firstOwing(game: Scorecard, order: readonly string[], round: number): CellRef | undefined {
   const [columnId] = owing(game, order, round);
   return columnId === undefined || round > LIMITS.rounds ? undefined : { columnId, round };
 }

@@ -3,7 +3,6 @@ import type { Roster } from '../group/roster';
 import type { Seat } from '../model/gameEntries';
 import type { Player } from '../model/group';
 import { cleanName, nameKey } from '../model/names';
-import { takesNameFrom } from '../store/guestName';
 import type { Library } from '../store/library';
 import { seatNamed } from '../store/players';
 
@@ -11,7 +10,7 @@ const MAX_SUGGESTED = 8;
 
 /** A side or a partnership has a name of its own, and keeps its players when that changes. */
 export function isTeam({ type }: Game, column: Column | undefined): boolean {
-  return type.category === 'sideline' || Boolean(column?.partnerIds.length);
+  return type.category === 'sideline' || Boolean(column?.teamName || column?.partnerIds.length);
 }
 
 /** The column's player, where the typed name is theirs in another spelling: "José" for "Jose". */
@@ -28,14 +27,9 @@ export function renamedSeat(library: Library, game: Game, column: Column | undef
   const name = cleanName(typed);
   if (name === (column?.isNamed ? column.name : '')) return {};
   if (respelledPlayer(column, name)) return { label: name };
-  // A column goes by its claimer's name, so another is one that the table gives it.
-  const isClaimers = column?.players.some(({ linkedUserId }) => linkedUserId === column.claimedBy);
-  if (isTeam(game, column) || (isClaimers && !takesNameFrom(library, game))) return { teamName: name };
+  if (isTeam(game, column)) return { teamName: name };
   const others = game.columns.filter((other) => other !== column && other.isNamed);
-  return {
-    ...seatNamed(library, game.info.groupId, name, others),
-    ...(column?.teamName && { teamName: '' }),
-  };
+  return seatNamed(library, game.info.groupId, name, others);
 }
 
 /** Another column that has this name, whatever its case, accents or spaces. */

@@ -1,5 +1,5 @@
 import { effectiveEntries, stagesInTerm } from '../game/effectiveEntries';
-import { groupedBy, latestScores, roundOf } from '../game/lateEntries';
+import { groupedBy, insertionOf, latestScores, roundOf } from '../game/lateEntries';
 import { inArrivalOrder, lateAmong, termOf } from '../game/terms';
 import type { Game, LoggedGameEntry } from '../game/types';
 import { type Stages, stagesOf } from '../game/weave';
@@ -24,6 +24,8 @@ export interface LatePlay {
   replacesOurs: boolean;
   /** Two keepers scored this round, so it may have been two hands. */
   canKeepBoth: boolean;
+  /** For a round, the id of the one that it goes before if it takes a row of its own, and whether it must. */
+  row?: { before: number; isNeeded: boolean };
   entries: readonly LoggedGameEntry[];
 }
 
@@ -35,24 +37,32 @@ function capitalized(words: string): string {
 
 function lateRound(
   game: Game,
-  id: number,
   entries: readonly LoggedGameEntry[],
   counted: readonly LoggedGameEntry[],
+  late: ReadonlySet<LoggedGameEntry>,
 ): LatePlay {
+  const [first] = entries;
+  const id = (first && roundOf(first)) ?? 0;
+  const insertedBefore = first && insertionOf(first, late)?.before;
+  const isOnCard = insertedBefore === undefined && isScorecard(game) && roundNumberOf(game, id) !== undefined;
   const theirs = latestScores(entries);
-  const ours = latestScores(counted.filter((entry) => roundOf(entry) === id && !entries.includes(entry)));
-  const isOnCard = isScorecard(game) && roundNumberOf(game, id) !== undefined;
-  const rivalsOf = ({ columnId }: (typeof theirs)[number]): LoggedGameEntry[] =>
-    ours.filter((score) => isOnCard && score.columnId === columnId && score.value !== null);
+  const ours = latestScores(
+    counted.filter((entry) => isOnCard && roundOf(entry) === id && !entries.includes(entry)),
+  );
+  const rivals = ours.filter(
+    ({ columnId, value }) => value !== null && theirs.some((one) => one.columnId === columnId),
+  );
   const words = (scores: typeof theirs): string =>
     describeRound(game, new Map(scores.map((score) => [score.columnId, score])));
-  const replacesOurs = theirs.some((score) => rivalsOf(score).length > 0);
   return {
-    title: capitalized(roundName(game, id)),
+    title: insertedBefore
+      ? `A round before ${roundName(game, insertedBefore)}`
+      : capitalized(roundName(game, id)),
     theirs: words(theirs),
-    ours: replacesOurs ? words(ours) : undefined,
-    replacesOurs,
-    canKeepBoth: theirs.some((score) => rivalsOf(score).some((rival) => termOf(rival) > termOf(score))),
+    ours: rivals.length > 0 ? words(ours) : undefined,
+    replacesOurs: rivals.length > 0,
+    canKeepBoth: rivals.some((rival) => first && termOf(rival) > termOf(first)),
+    row: { before: insertedBefore ?? id, isNeeded: !isOnCard },
     entries,
   };
 }
@@ -87,8 +97,8 @@ function lateMoves(
   log: readonly LoggedGameEntry[],
   moves: readonly LoggedGameEntry[],
   counted: readonly LoggedGameEntry[],
+  late: ReadonlySet<LoggedGameEntry>,
 ): LatePlay[] {
-  const late = lateAmong(inArrivalOrder(log));
   return [...groupedBy(moves, termOf)].flatMap(([term, waiting]) => {
     const since = counted.filter((entry) => isMove(entry) && termOf(entry) > term);
     const ourRuns = runsOf(since, stagesOf(game.info, counted));
@@ -120,11 +130,11 @@ function lateMoves(
 export function latePlays(game: Game, log: readonly LoggedGameEntry[]): LatePlay[] {
   if (game.lateEntries.length === 0) return [];
   const { effective, unanswered, awaitingReview } = effectiveEntries(game.info, log);
-  const waiting = new Set(awaitingReview);
+  const [waiting, late] = [new Set(awaitingReview), lateAmong(inArrivalOrder(log))];
   const inRounds = unanswered.filter((entry) => roundOf(entry) !== undefined);
   const rounds = [...groupedBy(inRounds, (entry) => `${termOf(entry)}/${roundOf(entry)}`).values()]
     .filter((entries) => entries.some((entry) => waiting.has(entry)))
-    .map((entries) => lateRound(game, (entries[0] && roundOf(entries[0])) ?? 0, entries, effective));
+    .map((entries) => lateRound(game, entries, effective, late));
 
   const others = awaitingReview.filter((entry) => roundOf(entry) === undefined);
   const isPlayed = (entry: LoggedGameEntry): boolean => isMove(entry) && !isScorecard(game);
@@ -144,15 +154,8 @@ export function latePlays(game: Game, log: readonly LoggedGameEntry[]): LatePlay
     });
 
   const startOf = ({ entries }: LatePlay): number => entries[0]?.updatedAt ?? 0;
-  const moves = lateMoves(game, log, others.filter(isPlayed), effective);
+  const moves = lateMoves(game, log, others.filter(isPlayed), effective, late);
   return [...rounds, ...moves, ...changes].sort((a, b) => startOf(a) - startOf(b));
-}
-
-/** The id of a late round that needs a row of its own: beside ours, or where ours was deleted. */
-function roundToCopy(game: Game, { entries: [first] }: LatePlay, verdict: Verdict): number | undefined {
-  const id = first && roundOf(first);
-  if (id === undefined || verdict === 'ignore' || !isScorecard(game)) return undefined;
-  return verdict === 'both' || roundNumberOf(game, id) === undefined ? id : undefined;
 }
 
 function reviewsOf(verdict: 'accept' | 'dismiss', plays: readonly LatePlay[]): Draft<GameEntry>[] {
@@ -168,18 +171,17 @@ function reviewsOf(verdict: 'accept' | 'dismiss', plays: readonly LatePlay[]): D
 
 /** The keeper's answer to these plays, as one step of Undo. */
 export function reviewDrafts(game: Game, plays: readonly LatePlay[], verdict: Verdict): Draft<GameEntry>[] {
-  const copied = plays.filter((play) => roundToCopy(game, play, verdict) !== undefined);
-  const rest = plays.filter((play) => !copied.includes(play));
-  const copies = copied.flatMap((play, index): Draft<GameEntry>[] => {
-    const round = (isScorecard(game) ? game.detail.spareRoundId : 0) - index;
-    const scores = latestScores(play.entries).map(
+  if (verdict === 'ignore') return reviewsOf('dismiss', plays);
+  // A round that takes a row of its own is entered anew.
+  const copied = plays.filter(({ row }) => row && (row.isNeeded || verdict === 'both'));
+  const copies = copied.flatMap(({ row, entries }, index): Draft<GameEntry>[] => {
+    if (!row || !isScorecard(game)) return [];
+    const round = game.detail.spareRoundId - index;
+    const scores = latestScores(entries).map(
       ({ columnId, value }) => ({ kind: 'score', columnId, round, value, replaces: null }) as const,
     );
-    return [{ kind: 'insertRound', round, before: roundToCopy(game, play, verdict) ?? 0 }, ...scores];
+    return [{ kind: 'insertRound', round, before: row.before }, ...scores];
   });
-  return [
-    ...reviewsOf(verdict === 'ignore' ? 'dismiss' : 'accept', rest),
-    ...reviewsOf('dismiss', copied),
-    ...copies,
-  ];
+  const rest = plays.filter((play) => !copied.includes(play));
+  return [...reviewsOf('accept', rest), ...reviewsOf('dismiss', copied), ...copies];
 }

@@ -9,7 +9,7 @@ import type { Library } from './library';
 const BORROWED = 'borrowedName';
 const borrowedSchema = z.object({ gameId: z.string(), name: z.string() });
 
-export function takesNameFrom({ isGuest, user, preferences }: Library, game: Game): boolean {
+function takesNameFrom({ isGuest, user, preferences }: Library, game: Game): boolean {
   if (!isGuest) return false;
   const borrowed = preferences.get(BORROWED, borrowedSchema);
   return (

@@ -4,6 +4,7 @@ import {
   deleteRoundDraft,
   type Game,
   GameReplay,
+  insertRoundDraft,
   latePlays,
   type LoggedGameEntry,
   replayGame,
@@ -146,6 +147,16 @@ describe('on a scorecard', () => {
   it('keeps in a result the late scores that its keeper saw', () => {
     const keepers = afterRoundOne().hand('a', 2, [100]).reunite().b({ kind: 'finish' });
     expect([keepers.game.headline, keepers.plays]).toEqual(['Ana won', []]);
+  });
+
+  it('holds a round that was inserted apart, although the new keeper has inserted one too', () => {
+    const keepers = afterRoundOne();
+    const insertion = insertRoundDraft(keepers.game, 1);
+    keepers.a(insertion).hand('a', 1, [10, 20, 30, 40]).reunite();
+    expect(cellsOf(keepers.game)).toEqual(['1,2,3,4']);
+    keepers.b(insertion).hand('b', 1, [5, 5, 5, 5]);
+    expect(keepers.plays).toMatchObject([{ title: 'A round before round 2', replacesOurs: false }]);
+    expect(cellsOf(keepers.answer('count').game)).toEqual(['5,5,5,5', '10,20,30,40', '1,2,3,4']);
   });
 
   it('asks about scores in a round that was deleted without them, and only then', () => {

@@ -50,7 +50,7 @@ export class PaperCard implements Paper {
     const scoresOf = (seat: number) => cellsOf(seat).filter((cell) => typeof cell === 'number');
     const totals = this.seats.map(({ start = 0 }, seat) => scoresOf(seat).reduce((a, b) => a + b, start));
     const hasPlayed = this.seats.map(
-      (_, seat) => scoresOf(seat).length > 0 || cellsOf(seat).slice(0, -1).includes('blank'),
+      (_, seat) => scoresOf(seat).length > 0 || cellsOf(seat).filter((cell) => cell === 'blank').length > 1,
     );
     const missedNone = this.seats.map(({ start, joinedAt }, seat) => {
       const owed = cellsOf(seat).slice(start === undefined ? 0 : joinedAt);
