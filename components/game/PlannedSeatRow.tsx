@@ -12,6 +12,7 @@ import { colors, size, space } from '@/constants/theme';
 
 interface Props {
   seat: PlannedSeat;
+  color: string | undefined;
   isPlaying: boolean;
   /** The next name goes here. */
   isNext: boolean;
@@ -28,8 +29,8 @@ interface Props {
 const AVATAR_SIZE = 32;
 
 export function PlannedSeatRow(props: Props): ReactElement {
-  const { seat, isPlaying, isNext, isOwn, onChoose, onKeep, onClaim, onMoveUp, onRemove } = props;
-  const { column, given } = seat;
+  const { seat, color, isPlaying, isNext, isOwn, onChoose, onKeep, onClaim, onMoveUp, onRemove } = props;
+  const { column } = seat;
   const name = nameOfSeat(seat);
   const note = [
     !isPlaying && 'Not playing',
@@ -38,11 +39,7 @@ export function PlannedSeatRow(props: Props): ReactElement {
   ].filter(Boolean);
   const person = (
     <>
-      <Avatar
-        name={name}
-        color={given ? given.player?.color : column?.isNamed ? column.color : null}
-        size={AVATAR_SIZE}
-      />
+      <Avatar name={name} color={color} size={AVATAR_SIZE} />
       <View style={styles.words}>
         <AppText variant={isBlank(seat) ? 'body' : 'strong'} muted={isBlank(seat)} numberOfLines={2}>
           {name}

@@ -1,5 +1,6 @@
 import {
   canReseat,
+  colorsIn,
   counted,
   isArriving,
   isScorecard,
@@ -50,11 +51,15 @@ export function PlayersSheet({ table, tappedId, onMore, onClose }: Props): React
   const [startingScore, setStartingScore] = useState<number | null>(null);
   const { plan, change } = draft;
   const playing = playingIn(plan);
+  const colors = colorsIn(plan, group?.roster);
   const seated = plan.seats.flatMap(playersOfSeat);
   const recent = useRecentPlayers(group);
   const labelOf = usePlayerLabel(recent);
   const offered = recent
-    .filter(({ id }) => !seated.some((player) => player.id === id))
+    .filter(
+      ({ id, linkedUserId }) =>
+        !seated.some((player) => player.id === id) && !(plan.ownKey && linkedUserId === user.id),
+    )
     .slice(0, MOST_OFFERED);
   const offers = isScorecard(game) && plan.seats.some(isArriving) ? startingOffers(game) : undefined;
   const [next] = seatsFor(plan, 1);
@@ -73,6 +78,7 @@ export function PlayersSheet({ table, tappedId, onMore, onClose }: Props): React
       <PlannedSeatRow
         key={key}
         seat={seat}
+        color={key === ownKey ? user.color : colors.get(key)}
         isPlaying={playing.includes(seat)}
         isNext={seat === next}
         isOwn={key === ownKey}
@@ -95,7 +101,7 @@ export function PlayersSheet({ table, tappedId, onMore, onClose }: Props): React
     <>
       <TextField
         label="Add names"
-        placeholder="A name, or several with commas"
+        placeholder="Names, with commas"
         // One line would turn the breaks of a pasted list into spaces.
         multiline
         numberOfLines={1}

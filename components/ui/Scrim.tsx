@@ -11,7 +11,7 @@ export function Scrim({ onPress }: { onPress: (() => void) | undefined }): React
       aria-hidden
       accessible={false}
       tabIndex={-1}
-      onPress={(event) => accepts(event.nativeEvent) && onPress?.()}
+      onPress={(event) => accepts(event?.nativeEvent) && onPress?.()}
       style={StyleSheet.absoluteFill}
     />
   );

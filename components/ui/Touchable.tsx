@@ -23,7 +23,7 @@ export function Touchable({
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={(event) => accepts(event.nativeEvent) && onPress?.(event)}
+      onPress={(event) => accepts(event?.nativeEvent) && onPress?.(event)}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />

@@ -14,9 +14,9 @@ export interface TapPoint {
 }
 
 /** Android's own limit for a double tap. */
-export const DOUBLE_TAP_MS = 300;
+const DOUBLE_TAP_MS = 300;
 /** Under the distance between the middles of two neighbouring controls. */
-export const DOUBLE_TAP_REACH = 32;
+const DOUBLE_TAP_REACH = 32;
 
 interface Tap {
   x: number;

@@ -1,8 +1,10 @@
 import type { Game } from '../game/types';
+import { freeColor } from '../model/colors';
 import type { Seat } from '../model/gameEntries';
 import type { Player } from '../model/group';
 import { LIMITS } from '../model/limits';
 import { teamNameOf } from './occupants';
+import type { Roster } from './roster';
 
 /** A seat for one player, or for partners who share a column. */
 export function seatOf(players: readonly Player[]): Seat {
@@ -13,6 +15,11 @@ export function seatOf(players: readonly Player[]): Seat {
     playerId: first?.id ?? null,
     partnerIds: partners.map((player) => player.id),
   };
+}
+
+/** One that no one at the table has, nor if possible anyone on the roster, since the player will keep it. */
+export function newcomerColor(roster: Roster | undefined, others: readonly { color?: string }[]): string {
+  return freeColor(freeColor(undefined, [...(roster?.players ?? []), ...others]), others);
 }
 
 /** Whether the people of a column go on to the next game: not if they sat out, or have been retired. */

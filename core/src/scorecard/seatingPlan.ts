@@ -1,5 +1,6 @@
 import type { Column, Game } from '../game/types';
-import { seatOf } from '../group/seats';
+import type { Roster } from '../group/roster';
+import { newcomerColor, seatOf } from '../group/seats';
 import { nameSchema } from '../model/fields';
 import type { GameEntry, Seat } from '../model/gameEntries';
 import type { Player } from '../model/group';
@@ -132,6 +133,26 @@ export function isArriving({ column, given }: PlannedSeat): boolean {
   return given !== undefined && (column?.isSpare ?? true);
 }
 
+/** The colour of each seat that has a name, by its key. */
+export function colorsIn({ seats }: SeatingPlan, roster: Roster | undefined): Map<string, string> {
+  const colors = new Map(
+    seats.flatMap((seat) => {
+      const known = seat.given ? seat.given.player : isBlank(seat) ? undefined : seat.column;
+      return known ? [[seat.key, known.color] as const] : [];
+    }),
+  );
+  for (const { key } of seats.filter(({ given }) => given && !given.player)) {
+    colors.set(
+      key,
+      newcomerColor(
+        roster,
+        [...colors.values()].map((color) => ({ color })),
+      ),
+    );
+  }
+  return colors;
+}
+
 /** The entries that make a plan the table. Throws a `Refusal` if too few would play. */
 export function seatingDrafts(
   library: Library,
@@ -147,14 +168,15 @@ export function seatingDrafts(
   if (playing.length < Math.min(min, game.columns.length)) {
     throw new Refusal('invalid', `${game.name} needs at least ${counted(min, 'player')}.`);
   }
-  const taken: Seat[] = playing.flatMap(({ seat }) =>
-    isBlank(seat) ? [] : { color: (seat.given ? seat.given.player : seat.column)?.color },
-  );
+  const colors = colorsIn(plan, library.rosterOf(game.info.groupId));
   const drafts = playing.flatMap(({ seat, columnId }): Draft<GameEntry> | [] => {
     if (!seat.given) return [];
     const { name, player } = seat.given;
-    const fields = player ? seatOf([player]) : seatNamed(library, game.info.groupId, name, taken);
-    taken.push(fields);
+    const typed = (): Seat => ({
+      ...seatNamed(library, game.info.groupId, name, []),
+      color: colors.get(seat.key),
+    });
+    const fields = player ? seatOf([player]) : typed();
     const start = startingScore !== null && isArriving(seat) && { startingScore };
     return columnDraft(game, { columnId, ...fields, ...start });
   });

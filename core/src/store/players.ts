@@ -1,5 +1,5 @@
 import type { Game } from '../game/types';
-import { seatOf } from '../group/seats';
+import { newcomerColor, seatOf } from '../group/seats';
 import type { Profile } from '../model/account';
 import { freeColor } from '../model/colors';
 import type { Seat } from '../model/gameEntries';
@@ -53,8 +53,7 @@ export function seatNamed(
   const player = roster?.named(label);
   if (player) return seatOf([player]);
   if (!label) return { label, playerId: null, partnerIds: [] };
-  const unused = freeColor(undefined, [...(roster?.players ?? []), ...others]);
-  return { label, color: freeColor(unused, others), playerId: library.platform.newId(), partnerIds: [] };
+  return { label, color: newcomerColor(roster, others), playerId: library.platform.newId(), partnerIds: [] };
 }
 
 /** Adds a game's new names to its roster. The game's own log stays as it is. */
