@@ -196,3 +196,25 @@ test('a playlist shows a deleted game as such, and can be duplicated and deleted
   await expect(button(page, 'Start Classics 2')).toBeVisible();
   await expect(button(page, 'Start Classics')).toBeHidden();
 });
+
+test('Play Again counts for the night, and someone who sat out is not seated next', async ({
+  newDevice,
+  server,
+}) => {
+  const { members, path } = await makeClub(server, ['Ana', 'Ben', 'Cy'], [playlistOf('uno', 'skyjo')]);
+  const page = await newDevice({ signedInAs: members[0], path });
+  await tab(page, 'Playlists');
+  await page.getByRole('button', { name: /^Classics/ }).click();
+  await button(page, 'Pick tonight’s players').click();
+  await pickPlayers(page, ['Ana', 'Ben', 'Cy']);
+  await button(page, 'Start the night').click();
+  await button(page, 'Start Uno').click();
+  await page.getByRole('button', { name: 'Edit Cy' }).click();
+  await button(page, 'Sit out').click();
+  await playRound(page, [9, 1]);
+  await button(page, 'Play Again').click();
+  await playRound(page, [1, 9]);
+  await expect(shown(page, /^Ana and Ben$/)).toBeVisible();
+  await button(page, 'Standings so far').click();
+  await expect(shown(page, 'Ana won · Ben won')).toBeVisible();
+});

@@ -6,7 +6,7 @@ import type { GroupEntryOf } from '../model/groupEntries';
 import { nameKey } from '../model/names';
 import { Refusal } from '../model/refusal';
 import { counted } from '../model/wording';
-import type { GameResult } from '../stats/results';
+import { type GameResult, personOf } from '../stats/results';
 import type { Library } from '../store/library';
 import { splitNames } from '../toolbox/draws';
 
@@ -59,8 +59,8 @@ export function canMerge(player: Player, other: Player): boolean {
 
 /** Why the two may not be one person, or what a merge would hand to an account. */
 export function mergeWarnings(results: readonly GameResult[], player: Player, into: Player): string[] {
-  const hasPlayed = ({ lines }: GameResult, { id }: Player): boolean =>
-    lines.some(({ people }) => people.some(({ playerId }) => playerId === id));
+  const hasPlayed = ({ lines }: GameResult, one: Player): boolean =>
+    lines.some(({ people }) => people.some(({ key }) => key === personOf(one).key));
   const meetings = results.filter((result) => hasPlayed(result, player) && hasPlayed(result, into)).length;
   const member = [player, into].find(({ linkedUserId }) => linkedUserId);
   return [
