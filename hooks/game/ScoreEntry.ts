@@ -207,7 +207,7 @@ export class ScoreEntry {
       this.typing = undefined;
       // Another device has taken over. What was typed goes to its keeper like any other late score.
       const isOvertaken = game.keeper.term > term && drafts.length > 0;
-      if (isOvertaken) attempt(() => this.library.appendLate(game.id, drafts, term));
+      if (isOvertaken) attempt(() => this.library.appendGame(game.id, drafts, undefined, term));
     }
     this.state.invalidate();
   }

@@ -56,19 +56,20 @@ export function occupantsOf<Seat extends SeatFacts>(
   }));
   const claimers = new Set(table.map(({ claimer }) => claimer));
 
+  function showsClaimer(seat: Seat, seated: readonly Player[], claimer: Player): boolean {
+    const isMadeUp = isInPlay && seated.length === 0 && seat.label !== seat.claim?.label;
+    const namesAnother = table.some((other) => other.seat !== seat && other.seated.includes(claimer));
+    return !isMadeUp && !namesAnother && claimer.name !== GUEST_NAME;
+  }
+
   const occupants = table.map(({ seat, seated, claimer }, position): Occupant<Seat> => {
-    const { label, teamName, partnerIds = [], claim } = seat;
+    const { teamName, partnerIds = [], claim } = seat;
     const isTeam = partnerIds.length > 0;
     // A person sits in one column, so one who claims another leaves only their name behind.
     const staying = seated.filter((player) => player === claimer || !claimers.has(player));
     const players = !claimer ? staying : isTeam ? [...new Set([...staying, claimer])] : [claimer];
-    const isNamedElsewhere =
-      !!claimer && table.some((other) => other.seat !== seat && other.seated.includes(claimer));
-    const keepsLabel =
-      isTeam || isNamedElsewhere || (isInPlay && seated.length === 0 && label !== claim?.label);
-    const lendsName = claimer && !keepsLabel && claimer.name !== GUEST_NAME;
-    const isWhole = !isTeam || seated.length > 1;
-    const seatedName = (isWhole && teamNameOf(seated)) || label;
+    const seatedName = (seated.length > (isTeam ? 1 : 0) && teamNameOf(seated)) || seat.label;
+    const lendsName = claimer && !isTeam && showsClaimer(seat, seated, claimer);
     const userIds = [claim?.userId, ...players.map(({ linkedUserId }) => linkedUserId)];
     return {
       seat,

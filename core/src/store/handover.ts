@@ -1,5 +1,5 @@
 import { inArrivalOrder } from '../game/terms';
-import type { LoggedGameEntry } from '../game/types';
+import type { Game, LoggedGameEntry } from '../game/types';
 import type { LoggedGroupEntry } from '../group/replay';
 import { seatOf } from '../group/seats';
 import { GUEST_ID } from '../model/account';
@@ -38,15 +38,25 @@ export function personalCopyId(gameId: string, userId: string): string {
   return `${gameId.slice(-40)}-${userId.slice(-16)}`;
 }
 
+/** A claim is always its author's, so another's cannot come into a copy. Who it said sat there can. */
+function seatsClaimedByOthers({ user, deviceId }: Library, log: GameLog, game: Game): LoggedGameEntry[] {
+  const updatedAt = nextStamp(0, log.newestStamp);
+  const stamp = { updatedAt, deviceId, authorId: user.id, term: game.keeper.term, step: SETUP_STEP };
+  return game.columns
+    .filter(({ claimedBy }) => claimedBy !== null && claimedBy !== user.id)
+    .map(({ id: columnId, label, name, players }) => {
+      const seat = players.length > 0 ? seatOf(players) : { label: label || name };
+      return { ...stamp, ...seat, id: `seat-${columnId}`.slice(0, 64), kind: 'column', columnId };
+    });
+}
+
 /**
  * Replaces a game that the user can no longer reach with a copy of their own, unsent entries included. It has
  * the same terms and reviews in the same order of arrival, so that it replays to the same board.
  */
 async function keepPersonalCopy(library: Library, log: GameLog): Promise<string | undefined> {
-  const {
-    deviceId,
-    user: { id: userId },
-  } = library;
+  const { deviceId } = library;
+  const userId = library.user.id;
   const copy = await library.games.load(personalCopyId(log.id, userId));
   const { game } = log.view.get();
   if (!game) return undefined;
@@ -59,35 +69,13 @@ async function keepPersonalCopy(library: Library, log: GameLog): Promise<string 
     deviceId,
     broadcastCode: null,
   };
-  // A claim is always its author's, so another's cannot come along. The name that it gave a column can.
-  const namings = game.columns.flatMap(
-    ({ id: columnId, claimedBy, label, name, players }): LoggedGameEntry[] => {
-      if (claimedBy === null || claimedBy === userId) return [];
-      const seat = players.length > 0 ? seatOf(players) : { label: label || name };
-      const stamp = {
-        id: `seat-${columnId}`.slice(0, 64),
-        updatedAt: nextStamp(0, log.newestStamp),
-        deviceId,
-      };
-      return [
-        {
-          ...stamp,
-          ...seat,
-          kind: 'column',
-          columnId,
-          authorId: userId,
-          term: game.keeper.term,
-          step: SETUP_STEP,
-        },
-      ];
-    },
-  );
+  const seats = seatsClaimedByOthers(library, log, game);
   const held = (): LoggedGameEntry[] =>
     inArrivalOrder([...log.entries.values(), ...log.sync.refused.map(({ entry }) => entry)])
       .filter(({ kind, authorId }) => kind !== 'claim' || authorId === userId)
       .map((entry) => (entry.kind === 'takeover' ? { ...entry, deviceId } : entry));
   // The user may go on scoring while the copy is being stored.
-  do await copyInto(library, copy, info, [...held(), ...namings]);
+  do await copyInto(library, copy, info, [...held(), ...seats]);
   while (held().some((entry) => !copy.entries.has(entry.id)));
   return copy.id;
 }

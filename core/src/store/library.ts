@@ -140,16 +140,34 @@ export class Library {
   }
 
   /**
-   * Adds entries to a loaded game as one step of Undo, in the present term. Throws a `Refusal`, storing
-   * nothing, if any is out of bounds.
+   * Adds entries to a loaded game as one step of Undo, in the present term or an earlier one that this user
+   * kept. Throws a `Refusal`, storing nothing, if any is out of bounds.
    */
-  appendGame(id: string, drafts: readonly Draft<GameEntry>[], step?: string): Promise<boolean> {
-    return this.appendInTerm(id, drafts, undefined, step);
-  }
-
-  /** Adds what this user was entering when someone took over, in the term that they kept. */
-  appendLate(id: string, drafts: readonly Draft<GameEntry>[], term: number): Promise<boolean> {
-    return this.appendInTerm(id, drafts, term, undefined);
+  appendGame(
+    id: string,
+    drafts: readonly Draft<GameEntry>[],
+    step?: string,
+    earlierTerm?: number,
+  ): Promise<boolean> {
+    const log = this.games.log(id);
+    const { replay } = log;
+    if (!replay || log.isRemoved) throw new Refusal('not_found', 'This game is no longer on this device.');
+    const term = earlierTerm ?? replay.keeper.term;
+    if (replay.keeperOfTerm(term) !== this.user.id && drafts.some((draft) => draft.kind !== 'claim')) {
+      throw new Refusal('not_keeper', 'Someone else is keeping this score now.');
+    }
+    const shared = {
+      term: term || undefined,
+      step: step ?? (drafts.length > 1 ? this.platform.newId() : undefined),
+    };
+    const entries = this.stamp(log, gameEntrySchema, drafts, shared).map((entry) => replay.completed(entry));
+    checkColumnLimit(() => replay.game(), entries);
+    const saved = log.record(entries.map((entry) => ({ entry })));
+    for (const entry of entries) {
+      const sound = replay.soundOf(entry.id);
+      if (sound) this.sounded.emit(id, sound);
+    }
+    return this.announce(id, saved);
   }
 
   /** Puts a game of this user's into a group, or with null takes it out. */
@@ -239,33 +257,6 @@ export class Library {
       isShelfId(log.id) ? [] : (log.group ?? []),
     );
     return groups.map(({ roster }) => roster);
-  }
-
-  private appendInTerm(
-    id: string,
-    drafts: readonly Draft<GameEntry>[],
-    earlierTerm: number | undefined,
-    step: string | undefined,
-  ): Promise<boolean> {
-    const log = this.games.log(id);
-    const { replay } = log;
-    if (!replay || log.isRemoved) throw new Refusal('not_found', 'This game is no longer on this device.');
-    const term = earlierTerm ?? replay.keeper.term;
-    if (replay.keeperOfTerm(term) !== this.user.id && drafts.some((draft) => draft.kind !== 'claim')) {
-      throw new Refusal('not_keeper', 'Someone else is keeping this score now.');
-    }
-    const shared = {
-      term: term || undefined,
-      step: step ?? (drafts.length > 1 ? this.platform.newId() : undefined),
-    };
-    const entries = this.stamp(log, gameEntrySchema, drafts, shared).map((entry) => replay.completed(entry));
-    checkColumnLimit(() => replay.game(), entries);
-    const saved = log.record(entries.map((entry) => ({ entry })));
-    for (const entry of entries) {
-      const sound = replay.soundOf(entry.id);
-      if (sound) this.sounded.emit(id, sound);
-    }
-    return this.announce(id, saved);
   }
 
   private setNotices(notices: string[]): void {
