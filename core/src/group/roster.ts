@@ -1,3 +1,4 @@
+import { GUEST_NAME, type User } from '../model/account';
 import { freeColor } from '../model/colors';
 import { type GroupInfo, isShelfId, type Player, SHELF_SELF } from '../model/group';
 import type { GroupEntry } from '../model/groupEntries';
@@ -6,8 +7,8 @@ import { Acquaintances } from './acquaintances';
 
 /** What a roster's reader brings to it. */
 export interface RosterContext {
-  /** Their own player takes their colour. */
-  viewer?: { id: string; color: string };
+  /** Their own player takes their colour, and their name if it was given none. */
+  viewer?: User;
   /** For a shelf, the rosters of its owner's groups, whose players can sit in its games too. */
   circles?: readonly Roster[];
 }
@@ -103,12 +104,13 @@ export class Roster {
   }
 
   /** Whoever had the viewer's colour takes the one that the roster gave the viewer. */
-  private dress({ id, color }: { id: string; color: string }, players: readonly Player[]): void {
+  private dress({ id, displayName, color }: User, players: readonly Player[]): void {
     const own = this.byUser.get(id);
     if (!own) return;
     const spare = own.color === color ? freeColor(undefined, players) : own.color;
     for (const player of players) if (player.color === color) player.color = spare;
     own.color = color;
+    if (own.name === GUEST_NAME) own.name = displayName;
   }
 
   private changePlayer(entry: Extract<GroupEntry, { kind: 'player' }>): void {

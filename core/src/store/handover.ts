@@ -2,7 +2,7 @@ import { inArrivalOrder } from '../game/terms';
 import type { Game, LoggedGameEntry } from '../game/types';
 import type { LoggedGroupEntry } from '../group/replay';
 import { seatOf } from '../group/seats';
-import { GUEST_ID } from '../model/account';
+import { GUEST_ID, GUEST_NAME } from '../model/account';
 import { SETUP_STEP } from '../model/gameEntries';
 import { isShelfId } from '../model/group';
 import { type Logged, nextStamp, type Stamped } from '../model/log';
@@ -125,7 +125,8 @@ export function hasOwnData(library: Library): boolean {
  */
 export async function adoptGuestData(guest: Library, account: Library): Promise<void> {
   const { id: userId, displayName, color } = account.user;
-  const isGuestsName = (name: string | undefined): boolean => name === guest.user.displayName;
+  const isGuestsName = (name: string | undefined): boolean =>
+    name === guest.user.displayName || name === GUEST_NAME;
 
   for (const { id, state, entries } of guest.groupLogs.values()) {
     if (!state.info) continue;

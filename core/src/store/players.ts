@@ -91,8 +91,7 @@ export function followProfile(
 ): void {
   for (const { group } of library.groups.get().values()) {
     const own = group.id === library.shelfId ? undefined : group.roster.playerOfUser(library.user.id);
-    // A guest who takes a player's name is that player, and the roster then offers to merge the two.
-    const isFree = library.isGuest || (group.roster.named(name) ?? own) === own;
+    const isFree = (group.roster.named(name) ?? own) === own;
     const changes = {
       ...(name !== before.displayName && own?.name === before.displayName && isFree && { name }),
       ...(color !== before.color && { color }),

@@ -152,20 +152,16 @@ export class Device {
     const { library } = this;
     const before = library.user;
     const profile = parseOrRefuse(profileSchema, { ...before, ...changes });
-    if (this.record.account) {
-      if (!this.syncer) throw new Refusal('signed_out', 'Sign in again to change your name or colour.');
-      await this.online(null, 'updateMe', { body: profile });
-      return followProfile(library, before, profile);
-    }
-    library.setUser({ ...profile, id: GUEST_ID });
+    if (!this.record.account) await this.updateGuest(profile);
+    else if (this.syncer) await this.online(null, 'updateMe', { body: profile });
+    else throw new Refusal('signed_out', 'Sign in again to change your name or colour.');
     followProfile(library, before, profile);
-    await this.update({ guest: profile });
   }
 
   /** Keeps a guest's name in step with their claim in a game. */
   async followClaim(game: Game): Promise<void> {
     const displayName = borrowName(this.library, game);
-    if (displayName) await this.updateProfile({ displayName });
+    if (displayName) await this.updateGuest({ ...this.record.guest, displayName });
   }
 
   /** Null goes back to the server that the app was built for. */
@@ -192,6 +188,11 @@ export class Device {
     this.cancelMoveRetry?.();
     this.disconnect();
     await Promise.all([this.library.close(), this.disk.close()]);
+  }
+
+  private updateGuest(guest: Profile): Promise<void> {
+    this.library.setUser({ ...guest, id: GUEST_ID });
+    return this.update({ guest });
   }
 
   /** A move that storage cuts short is tried again until it is whole. */

@@ -119,6 +119,22 @@ describe('a guest’s claim', () => {
     expect(await rename('Mom')).toEqual(['Mom', 'guest', 'Anastasia']);
   });
 
+  test('names them in a group where they have no name, and leaves a name that they gave', async () => {
+    const { device, library, claim } = await guestTable('Ana, Ben');
+    const groupIds = [createGroup(library, 'Unnamed'), createGroup(library, 'Named', 'Ana')];
+    const ownNames = () => groupIds.map((id) => library.rosterOf(id)?.playerOfUser('guest')?.name);
+    const seen = [];
+    for (const seat of [0, 1, null]) seen.push((await claim(seat), ownNames()));
+    expect(seen).toEqual([
+      ['Ana', 'Ana'],
+      ['Ben', 'Ana'],
+      ['Me', 'Ana'],
+    ]);
+    await device.updateProfile({ displayName: 'Ana' });
+    await device.updateProfile({ displayName: 'Annie' });
+    expect(ownNames()).toEqual(['Annie', 'Annie']);
+  });
+
   test('by someone who is seated elsewhere moves them, and leaves both names', async () => {
     const { device, library } = await openGuest();
     await device.updateProfile({ displayName: 'Ben' });
