@@ -44,9 +44,12 @@ export class Card {
   }
 
   reseat(table: Table): void {
+    const round = this.rounds.inPlay;
     for (const { id, isNamed } of table.columns) {
-      if (isNamed && !this.namedIn.has(id)) this.namedIn.set(id, this.rounds.inPlay.id);
+      if (isNamed && !this.namedIn.has(id)) this.namedIn.set(id, round.id);
     }
+    const joiners = playingAt(table).flatMap(({ id, fromRound }) => (fromRound === round.id ? id : []));
+    this.rounds.replace({ ...round, present: new Set([...round.present, ...joiners]) });
     this.endIfComplete(table);
   }
 

@@ -10,7 +10,7 @@ export interface Round {
   /** What entries call it, for good. It is also its number, until a round is inserted or deleted. */
   id: number;
   cells: ReadonlyMap<string, Cell>;
-  /** The columns in play when the round got its first score. */
+  /** The columns in play when the round got its first score, and those who joined after that. */
   present: ReadonlySet<string>;
 }
 

@@ -35,11 +35,6 @@ function firstRoundOf(column: TableColumn, card: Card, rounds: readonly Round[])
   return Math.min(cameIn, firstScored || cameIn);
 }
 
-/** Someone who joined in the middle of a round was not there for its first score, but has a cell in it. */
-export function wasAtTable({ id, fromRound }: TableColumn, round: Round): boolean {
-  return round.present.has(id) || round.id === fromRound;
-}
-
 /** `scored` has a gap for each round in which no one at the table has a score. */
 function standingOf(
   column: TableColumn,
@@ -61,9 +56,9 @@ function standingOf(
       const mostScored = round.cells.size * 2 >= round.present.size;
       const isSettled = !isLast || sittingOut || (table.isFinished && mostScored);
       // Where high wins, a player at the table who left a blank gained nothing by it.
-      const counts = table.winDirection === 'low' || !wasAtTable(column, round);
+      const counts = table.winDirection === 'low' || !round.present.has(id);
       standing.missedPlay ||= isSettled && counts;
-      if (hasCome && wasAtTable(column, round)) blanksAtTable += 1;
+      if (hasCome && round.present.has(id)) blanksAtTable += 1;
     }
   });
   // One blank may be only the round in which they came and went.

@@ -1,7 +1,7 @@
 import type { Column, Game } from '../game/types';
 import { LIMITS } from '../model/limits';
 import { rulesKeyOf } from '../rules';
-import { type ScorecardDetail, wasAtTable } from '../rules/scorecard';
+import type { ScorecardDetail } from '../rules/scorecard';
 
 export type Scorecard = Game<ScorecardDetail>;
 
@@ -33,7 +33,7 @@ export function roundInPlay({ detail }: Scorecard): number {
 export function missesScore({ detail }: Scorecard, column: Column, round: number): boolean {
   const row = detail.rounds[round - 1];
   const hasCome = round >= (detail.firstRounds.get(column.id) ?? 1);
-  return !!row && hasCome && row.cells.size > 0 && wasAtTable(column, row) && !row.cells.has(column.id);
+  return !!row && hasCome && row.cells.size > 0 && row.present.has(column.id) && !row.cells.has(column.id);
 }
 
 /** Those of `order` that still owe a round its score. */

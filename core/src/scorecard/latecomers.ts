@@ -2,7 +2,7 @@ import type { Game } from '../game/types';
 import type { GameEntryOf } from '../model/gameEntries';
 import { LIMITS } from '../model/limits';
 import type { Draft } from '../model/log';
-import { isScorecard, type Scorecard } from './cells';
+import { isScorecard, roundInPlay, type Scorecard } from './cells';
 import { roundIdOf } from './drafts';
 
 export interface StartingOffers {
@@ -14,9 +14,11 @@ export interface StartingOffers {
 }
 
 /** The round of a column's first score, or else the one in play. */
-function arrivalRound({ detail }: Scorecard, columnId: string | undefined): number {
-  const firstScored = detail.rounds.findIndex(({ cells }) => columnId !== undefined && cells.has(columnId));
-  return firstScored + 1 || detail.currentRound;
+function arrivalRound(game: Scorecard, columnId: string | undefined): number {
+  const firstScored = game.detail.rounds.findIndex(
+    ({ cells }) => columnId !== undefined && cells.has(columnId),
+  );
+  return firstScored + 1 || roundInPlay(game);
 }
 
 /** Starting scores for a column that joined late, or with no id for one about to. None if it missed nothing. */

@@ -64,6 +64,13 @@ describe('who is playing', () => {
     },
   );
 
+  test.each(['skyjo', 'scrabble'])('in %s, someone who sits their first round out has missed it', (type) => {
+    const card = change(cardOf(['Ana', 'Ben', 'Cy'], [], type), { columnId: 'cy', sittingOut: true });
+    change(enter(card, 1, [5, 5]), { columnId: 'cy', sittingOut: false });
+    enter(card, 2, [1, 1, 6]).play(FINISH);
+    expect([unfilledCells(card.game), card.places]).toEqual([[], [1, 1, null]]);
+  });
+
   test('someone who never played has no place, even where everyone else left a blank', () => {
     const card = change(cardOf(['Ana', 'Ben', 'Cy'], [], 'skyjo'), { columnId: 'cy', sittingOut: true });
     enter(enter(enter(card, 1, [5]), 2, [null, 7]), 3, [1, 1]);
