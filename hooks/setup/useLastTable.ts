@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useSummaries } from '../store/useSummaries';
 
-/** Who sat at a group's latest named table, or the shelf's for null, without anyone who sat out or has been retired. */
+/** Who played at a group's latest named table, or the shelf's for null, apart from retired players. */
 export function useLastTable(groupId: string | null, roster: Roster | undefined): Lineup {
   const summaries = useSummaries();
   return useMemo(() => {

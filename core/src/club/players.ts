@@ -1,3 +1,4 @@
+import { playerIdsIn } from '../game/summary';
 import type { Group } from '../group/replay';
 import type { Roster } from '../group/roster';
 import type { GameSummary } from '../model/game';
@@ -115,9 +116,7 @@ const RECENT_GAMES = 20;
 export function recentPlayers(roster: Roster, summaries: readonly GameSummary[]): Player[] {
   const seated = summaries
     .slice(0, RECENT_GAMES)
-    .flatMap(({ placings }) =>
-      placings.flatMap(({ playerId, partnerIds = [] }) => [playerId ?? [], partnerIds].flat()),
-    )
+    .flatMap(playerIdsIn)
     .flatMap((id) => roster.player(id) ?? []);
   return [...new Set([...seated, ...roster.players])].filter((player) => !player.retired);
 }

@@ -50,6 +50,11 @@ export function seatsIn({ placings }: GameSummary): (Placing & SeatFacts)[] {
   });
 }
 
+/** The ids of the players in a summary's seats, partners included. */
+export function playerIdsIn({ placings }: GameSummary): string[] {
+  return placings.flatMap(({ playerId, partnerIds = [] }) => [playerId ?? [], partnerIds].flat());
+}
+
 /** Written before summaries told team names, colours and who sat out. */
 export function isOutdated({ placings }: GameSummary): boolean {
   return placings.some(({ color }) => color === undefined);

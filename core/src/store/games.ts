@@ -29,7 +29,7 @@ export class Games {
     if (userId !== GUEST_ID) disk.makeRoom = () => this.evict();
   }
 
-  /** Reads the logs that were changing, or still owed the server something, when the app last ran, or whose summaries are outdated. */
+  /** Reads the logs that were changing or unsent when the app last ran, and those with outdated summaries. */
   async resume(): Promise<void> {
     const { ids, orphans } = listJournals(this.disk, GAME_FOLDER);
     await this.disk.remove(orphans);

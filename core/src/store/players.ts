@@ -1,3 +1,4 @@
+import { playerIdsIn } from '../game/summary';
 import type { Game } from '../game/types';
 import { newcomerColor, seatOf } from '../group/seats';
 import type { Profile } from '../model/account';
@@ -72,8 +73,8 @@ export function keepAcquaintances(library: Library, groupId: string): void {
   const roster = library.rosterOf(groupId);
   const seatedIds = library.games
     .idsIn(null)
-    .flatMap((id) => library.games.index.rows.get(id)?.summary.placings ?? [])
-    .flatMap(({ playerId, partnerIds = [] }) => [playerId ?? [], partnerIds].flat());
+    .flatMap((id) => library.games.index.rows.get(id)?.summary ?? [])
+    .flatMap(playerIdsIn);
   for (const id of new Set(seatedIds)) {
     const shelf = library.rosterOf(null);
     const player = roster?.player(id);

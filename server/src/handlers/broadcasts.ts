@@ -1,4 +1,4 @@
-import { Refusal } from '@game-night/core';
+import { ownColumnId, Refusal } from '@game-night/core';
 import { beginBroadcast, endBroadcast, requireBroadcast } from '../store/broadcasts';
 import { claimFor } from '../store/claims';
 import { recordCodeClaim } from '../store/codeClaims';
@@ -41,9 +41,9 @@ export const broadcastHandlers = {
         const game = await requireGame(reader, gameId);
         const { columns } = await gameWithRoster(reader, game);
         const isInGroup = await isMember(reader, game.homeId, user.id);
-        const claimed = columns.find(({ claimedBy }) => claimedBy === user.id);
-        const own = claimed ?? columns.find(({ userIds }) => isInGroup && userIds.includes(user.id));
-        return { columnId: own?.id ?? null, claimed: claimed !== undefined };
+        const claimed = columns.some(({ claimedBy }) => claimedBy === user.id);
+        const ownId = claimed || isInGroup ? ownColumnId(columns, user.id) : undefined;
+        return { columnId: ownId ?? null, claimed };
       }),
     ),
 

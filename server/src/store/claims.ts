@@ -1,11 +1,10 @@
-import { ALREADY_CLAIMED, LIMITS, Refusal, type User } from '@game-night/core';
+import { ALREADY_CLAIMED, type Column, LIMITS, Refusal, type User } from '@game-night/core';
 import { type GameRecord, replayOfGame, requireGame } from './games';
 import { appendToGame } from './gameWrites';
 import { lockLog, serverStamp } from './logs';
 import type { Writer } from './store';
 
-async function claimedColumnId(writer: Writer, game: GameRecord, userId: string): Promise<string | null> {
-  const { columns } = (await replayOfGame(writer, game)).game();
+function claimedColumnId(columns: readonly Column[], userId: string): string | null {
   return columns.find(({ claimedBy }) => claimedBy === userId)?.id ?? null;
 }
 
@@ -16,9 +15,9 @@ export async function claimFor(
   user: User,
   columnId: string | null,
 ): Promise<void> {
-  if ((await claimedColumnId(writer, game, user.id)) === columnId) return;
+  const { columns } = (await replayOfGame(writer, game)).game();
+  if (claimedColumnId(columns, user.id) === columnId) return;
   if (columnId !== null) {
-    const { columns } = (await replayOfGame(writer, game)).game();
     const wanted = columns.find(({ id }) => id === columnId);
     if (!wanted) throw new Refusal('conflict', 'That column is not in this game.');
     if (wanted.claimedBy !== null) throw new Refusal('conflict', ALREADY_CLAIMED);
@@ -38,7 +37,8 @@ export async function restateCodeClaims(writer: Writer, user: User): Promise<voi
   for (const { gameId } of await claimed.orderBy('gameId').execute()) {
     await lockLog(writer, gameId);
     const game = await requireGame(writer, gameId);
-    const held = await claimedColumnId(writer, game, user.id);
+    const { columns } = (await replayOfGame(writer, game)).game();
+    const held = claimedColumnId(columns, user.id);
     if (held !== null && game.head < LIMITS.logEntries) await writeClaim(writer, game, user, held);
   }
 }

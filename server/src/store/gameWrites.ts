@@ -1,4 +1,12 @@
-import { checkClaim, checkColumnLimit, type GameEntry, isMove, Refusal, summarize } from '@game-night/core';
+import {
+  checkClaim,
+  checkColumnLimit,
+  type GameEntry,
+  type GameReplay,
+  isMove,
+  Refusal,
+  summarize,
+} from '@game-night/core';
 import { endBroadcast, endOrphanedBroadcasts, renewBroadcast } from './broadcasts';
 import { postToClaimers } from './codeClaims';
 import { postSummary } from './feed';
@@ -26,11 +34,11 @@ export async function announceGame(writer: Writer, game: GameRecord): Promise<vo
 async function checkEntries(
   writer: Writer,
   game: GameRecord,
+  replay: GameReplay,
   authorId: string,
   entries: readonly GameEntry[],
 ): Promise<void> {
   const home = entries.some(({ kind }) => kind === 'claim') ? await homeOf(writer, game) : undefined;
-  const replay = await replayOfGame(writer, game);
   const seated = home && replay.game(home.roster);
   const begun = new Set<number>();
   for (const entry of entries) {
@@ -63,8 +71,8 @@ export async function appendToGame(
   const entries = await withoutRepeats(writer, game, authorId, given);
   if (entries.length === 0) return;
   const store = async (part: readonly GameEntry[]): Promise<void> => {
-    await checkEntries(writer, game, authorId, part);
     const replay = await replayOfGame(writer, game);
+    await checkEntries(writer, game, replay, authorId, part);
     const completed = part.map((entry) => replay.completed(entry));
     await insertEntries(writer, game, authorId, completed, isLive && given.length === 1);
   };
